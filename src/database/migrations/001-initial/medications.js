@@ -1,0 +1,46 @@
+export const MEDICATION_SCHEMA = [
+  `CREATE TABLE medications (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL CHECK (name <> ''),
+    type TEXT NOT NULL CHECK (type IN ('inhaler', 'nebulizer', 'tablet', 'oxygen', 'other')),
+    device TEXT CHECK (device IN ('meteredDose', 'meteredDoseSpacer', 'capsule', 'softMist',
+      'diskus', 'ellipta', 'flexhaler', 'pressair', 'otherMultiDose')),
+    doseText TEXT NOT NULL,
+    scheduleKind TEXT NOT NULL CHECK (scheduleKind IN ('scheduled', 'asNeeded', 'continuous')),
+    times TEXT NOT NULL CHECK (json_type(times) = 'array'),
+    days TEXT NOT NULL CHECK (json_type(days) = 'array'),
+    startDate TEXT CHECK (startDate IS date(startDate)),
+    endDate TEXT CHECK (endDate IS date(endDate) AND endDate >= startDate),
+    isRescue INTEGER NOT NULL CHECK (isRescue IN (0, 1)),
+    reminderOn INTEGER NOT NULL CHECK (reminderOn IN (0, 1)),
+    notes TEXT,
+    createdAt INTEGER NOT NULL,
+    pausedAt INTEGER,
+    archived INTEGER NOT NULL CHECK (archived IN (0, 1))
+  ) STRICT`,
+  `CREATE TABLE doseEvents (
+    id TEXT PRIMARY KEY,
+    medicationId TEXT NOT NULL REFERENCES medications (id) ON DELETE CASCADE,
+    localDate TEXT NOT NULL CHECK (localDate IS date(localDate)),
+    slotId INTEGER NOT NULL,
+    localTime TEXT NOT NULL CHECK (localTime IS strftime('%H:%M', localTime)),
+    scheduledAt INTEGER NOT NULL,
+    doseText TEXT NOT NULL,
+    status TEXT NOT NULL CHECK (status IN ('due', 'taken', 'skipped')),
+    actedAt INTEGER CHECK ((actedAt IS NULL) = (status = 'due')),
+    snoozedUntil INTEGER,
+    UNIQUE (medicationId, localDate, slotId)
+  ) STRICT`,
+  'CREATE INDEX doseEventsByDate ON doseEvents (localDate)',
+  `CREATE TABLE medicationUses (
+    id TEXT PRIMARY KEY,
+    medicationId TEXT NOT NULL REFERENCES medications (id) ON DELETE CASCADE,
+    takenAt INTEGER NOT NULL,
+    localDate TEXT NOT NULL CHECK (localDate IS date(localDate)),
+    localTime TEXT NOT NULL CHECK (localTime IS strftime('%H:%M', localTime)),
+    doseText TEXT NOT NULL,
+    isRescue INTEGER NOT NULL CHECK (isRescue IN (0, 1))
+  ) STRICT`,
+  'CREATE INDEX medicationUsesByDate ON medicationUses (localDate)',
+  'CREATE INDEX medicationUsesByMedication ON medicationUses (medicationId, takenAt)',
+];

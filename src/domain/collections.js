@@ -1,0 +1,19 @@
+/** Returns a Map from each key to its items, both in input order. */
+export function groupBy(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    if (!groups.has(key)) {
+      groups.set(key, []);
+    }
+    groups.get(key).push(item);
+  }
+  return groups;
+}
+
+export function splitIntoChunks(items, chunkSize) {
+  return Array.from(
+    { length: Math.ceil(items.length / chunkSize) },
+    (_, index) => items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}

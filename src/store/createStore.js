@@ -1,0 +1,22 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { baseApi } from './baseApi';
+import { externalApi } from './externalApi';
+
+export function createStore(services) {
+  return configureStore({
+    reducer: {
+      [baseApi.reducerPath]: baseApi.reducer,
+      [externalApi.reducerPath]: externalApi.reducer,
+    },
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // The state holds only RTK Query caches, and these checks scan all of it on each action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(baseApi.middleware, externalApi.middleware),
+    // The default waits for an animation frame before each render.
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
+  });
+}
