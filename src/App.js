@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { DialogHost } from './components/common/DialogHost';
+import { SnackbarHost } from './components/common/SnackbarHost';
+import { PreferencesProvider } from './context/PreferencesContext';
+import { ServicesContext } from './context/ServicesContext';
+import { AppThemeProvider } from './context/ThemeContext';
+import { AppNavigation } from './navigation/AppNavigation';
+import { createStore } from './store/createStore';
+
+/**
+ * @param services the platform services; see docs/architecture.md
+ * @param initialRoute optional `{ name, params }` to open at once, without the splash
+ * @param initialMetrics optional safe area metrics for the first render
+ */
+export function App({ services, initialRoute, initialMetrics }) {
+  const [store] = useState(() => createStore(services));
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialMetrics}>
+        <ServicesContext value={services}>
+          <StoreProvider store={store}>
+            <PreferencesProvider>
+              <AppThemeProvider>
+                <SnackbarHost>
+                  <DialogHost>
+                    <AppNavigation initialRoute={initialRoute} />
+                  </DialogHost>
+                </SnackbarHost>
+              </AppThemeProvider>
+            </PreferencesProvider>
+          </StoreProvider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

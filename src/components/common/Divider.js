@@ -1,0 +1,13 @@
+import { StyleSheet, View } from 'react-native';
+import { useAppTheme } from '../../context/ThemeContext';
+
+export function Divider({ style }) {
+  const { colors } = useAppTheme();
+  return (
+    <View
+      style={[styles.divider, { backgroundColor: colors.divider }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ divider: { height: 1 } });

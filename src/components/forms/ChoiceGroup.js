@@ -1,0 +1,70 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../config/layout';
+import { useAppTheme } from '../../context/ThemeContext';
+import { useHaptics } from '../../hooks/useHaptics';
+import { Choice } from './Choice';
+import { FieldFrame } from './FieldFrame';
+
+/**
+ * A single choice, or with `isMultiple` an array of values in option order.
+ * @param options `{ value, label, description?, icon?, leading?, accessibilityLabel? }` each
+ * @param layout 'column', 'row' or 'chips'; a row becomes a column at large text sizes
+ */
+export function ChoiceGroup({
+  label,
+  isLabelHidden = false,
+  hint,
+  error,
+  options,
+  value,
+  onChange,
+  layout = 'column',
+  isMultiple = false,
+}) {
+  const { isLargeText } = useAppTheme();
+  const triggerHaptic = useHaptics();
+  const effectiveLayout = layout === 'row' && isLargeText ? 'column' : layout;
+  const isSelected = optionValue =>
+    isMultiple ? value.includes(optionValue) : value === optionValue;
+
+  function toggleValue(pressedValue) {
+    return options
+      .map(option => option.value)
+      .filter(optionValue =>
+        optionValue === pressedValue
+          ? !isSelected(optionValue)
+          : isSelected(optionValue),
+      );
+  }
+
+  function handlePress(pressedValue) {
+    triggerHaptic('selection');
+    onChange(isMultiple ? toggleValue(pressedValue) : pressedValue);
+  }
+
+  return (
+    <FieldFrame label={isLabelHidden ? null : label} hint={hint} error={error}>
+      <View
+        role={isMultiple ? 'group' : 'radiogroup'}
+        aria-label={label}
+        style={[styles.group, effectiveLayout !== 'column' && styles.row]}
+      >
+        {options.map(({ value: optionValue, ...option }) => (
+          <Choice
+            key={String(optionValue)}
+            {...option}
+            layout={effectiveLayout}
+            role={isMultiple ? 'checkbox' : 'radio'}
+            isSelected={isSelected(optionValue)}
+            onPress={() => handlePress(optionValue)}
+          />
+        ))}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+});

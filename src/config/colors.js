@@ -1,0 +1,77 @@
+/** Color tokens by role. Each tone pairs a `content` color with the `container` behind it. */
+export const COLOR_SCHEMES = {
+  light: {
+    colors: {
+      background: '#F6F2EA',
+      surface: '#FFFFFF',
+      text: '#1C2623',
+      secondaryText: '#524A3E',
+      heading: '#12302A',
+      primary: '#0B5A4E',
+      onPrimary: '#FFFFFF',
+      divider: '#E4DCCD',
+      outline: '#8C8272',
+      error: '#941C36',
+      onError: '#FFFFFF',
+      warning: '#553600',
+      warningGraphic: '#B9770E',
+      disabled: '#DFD8CA',
+      onDisabled: '#675E50',
+      inverseSurface: '#12302A',
+      inverseOnSurface: '#FFFFFF',
+      inversePrimary: '#9BE5D3',
+      shadow: 'rgba(70, 52, 20, 0.08)',
+      backdrop: 'rgba(12, 26, 23, 0.55)',
+    },
+    tones: {
+      green: { content: '#0B5A4E', container: '#E7F2EE' },
+      blue: { content: '#1B4E7C', container: '#E2EEF8' },
+      violet: { content: '#4F3C94', container: '#EDE8F7' },
+      amber: { content: '#553600', container: '#FCEFD0' },
+      red: { content: '#941C36', container: '#FBE9EC' },
+      neutral: { content: '#4A4237', container: '#EEE8DC' },
+    },
+  },
+  dark: {
+    colors: {
+      background: '#101A1E',
+      surface: '#1B292D',
+      text: '#F1EFE8',
+      secondaryText: '#BCC6C2',
+      heading: '#F1EFE8',
+      primary: '#7FD6C2',
+      onPrimary: '#06261F',
+      divider: '#304247',
+      outline: '#7C8F92',
+      error: '#FFB3BE',
+      onError: '#3F0713',
+      warning: '#F7D690',
+      warningGraphic: '#E8B04A',
+      disabled: '#29373B',
+      onDisabled: '#9AA8A6',
+      inverseSurface: '#E7F2EE',
+      inverseOnSurface: '#12302A',
+      inversePrimary: '#0B5A4E',
+      shadow: 'rgba(0, 0, 0, 0.25)',
+      backdrop: 'rgba(0, 0, 0, 0.7)',
+    },
+    tones: {
+      green: { content: '#7FD6C2', container: '#1D3935' },
+      blue: { content: '#A9D1F5', container: '#1D3447' },
+      violet: { content: '#CFC3FA', container: '#302C4D' },
+      amber: { content: '#F7D690', container: '#3A2F17' },
+      red: { content: '#FFB3BE', container: '#44212A' },
+      neutral: { content: '#D0D8D4', container: '#263539' },
+    },
+  },
+};
+
+/** Gradient stops from top to horizon, and the color scheme of the text on each sky. */
+export const SKY_COLORS = {
+  sunrise: {
+    gradient: ['#BFD9EE', '#FBDCCB', '#FFE3A3'],
+    colorScheme: 'light',
+  },
+  day: { gradient: ['#8FCBEF', '#D9EFF6'], colorScheme: 'light' },
+  night: { gradient: ['#0E1740', '#28336E', '#4C4F8F'], colorScheme: 'dark' },
+};

@@ -1,0 +1,8 @@
+import { createContext, useContext } from 'react';
+
+export const SnackbarContext = createContext(null);
+
+/** Returns `showSnackbar({ message, onUndo })`; `onUndo` is optional. */
+export function useSnackbar() {
+  return useContext(SnackbarContext);
+}

@@ -1,0 +1,22 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useServices } from '../context/ServicesContext';
+
+/** Holds the route that the launcher shortcut asks for until it is opened. */
+export function useRequestedRoute(onRequest) {
+  const { launcher } = useServices();
+  const [requestedRoute, setRequestedRoute] = useState(null);
+
+  useEffect(
+    () =>
+      launcher.watchRescueShortcut(() => {
+        setRequestedRoute({ name: 'RescueBreathing' });
+        onRequest();
+      }),
+    [launcher, onRequest],
+  );
+
+  return {
+    requestedRoute,
+    clearRequestedRoute: useCallback(() => setRequestedRoute(null), []),
+  };
+}

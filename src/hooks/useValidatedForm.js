@@ -1,0 +1,12 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useForm } from 'react-hook-form';
+
+/** A react-hook-form instance that validates with the valibot `schema` on change and on blur. */
+export function useValidatedForm(schema, defaultValues) {
+  const form = useForm({
+    defaultValues,
+    mode: 'all',
+    resolver: valibotResolver(schema),
+  });
+  return { ...form, schema };
+}

@@ -1,0 +1,97 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useEffect, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAppTheme } from '../context/ThemeContext';
+import { RecoveryScreen } from '../screens/RecoveryScreen';
+import {
+  MAIN_SCREENS,
+  ONBOARDING_SCREENS,
+  RESCUE_SCREENS,
+  TAB_SCREENS,
+} from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createStackNavigator();
+
+const SCREENS_BY_MODE = {
+  main: { Tabs: TabNavigator, ...MAIN_SCREENS },
+  onboarding: ONBOARDING_SCREENS,
+  recovery: RESCUE_SCREENS,
+};
+
+function getStackRoute({ name, params }) {
+  return name in TAB_SCREENS
+    ? { name: 'Tabs', params: { screen: name, params } }
+    : { name, params };
+}
+
+function createInitialState(initialRoute) {
+  const route = getStackRoute(initialRoute);
+  return {
+    routes: route.name === 'Tabs' ? [route] : [{ name: 'Tabs' }, route],
+  };
+}
+
+/** The root stack. `mode` selects its screens, and 'recovery' starts with the screen for `failure`. */
+export function RootNavigator({
+  mode,
+  failure,
+  initialRoute,
+  requestedRoute,
+  onRouteOpened,
+}) {
+  const { colors, dark, isReducedMotion } = useAppTheme();
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors.background, dark],
+  );
+
+  useEffect(() => {
+    if (isReady && requestedRoute) {
+      const { name, params } = getStackRoute(requestedRoute);
+      if (name in SCREENS_BY_MODE[mode]) {
+        navigationRef.navigate(name, params, { pop: true });
+      }
+      onRouteOpened();
+    }
+  }, [isReady, mode, navigationRef, onRouteOpened, requestedRoute]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      initialState={initialRoute && createInitialState(initialRoute)}
+      onReady={() => setIsReady(true)}
+    >
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          cardStyle: styles.card,
+          animation: isReducedMotion ? 'none' : undefined,
+        }}
+      >
+        {failure && (
+          <Stack.Screen name="Recovery">
+            {() => <RecoveryScreen {...failure} />}
+          </Stack.Screen>
+        )}
+        {Object.entries(SCREENS_BY_MODE[mode]).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flex: 1 } });

@@ -1,0 +1,2 @@
+export const BREATHING_SCREENS = {};
+export const BREATHING_RESCUE_SCREENS = {};

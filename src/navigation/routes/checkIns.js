@@ -1,0 +1,2 @@
+export const CHECK_IN_SCREENS = {};
+export const CHECK_IN_RESCUE_SCREENS = {};
