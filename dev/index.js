@@ -1,0 +1,42 @@
+/** Entry point of the browser preview. It hands fakes to the same App that the phones run. */
+import { createRoot } from 'react-dom/client';
+import { App } from '../src/App';
+import { createPreviewServices } from './createPreviewServices';
+import { ReminderTray } from './ReminderTray';
+import { setFontScale } from './setFontScale';
+import { Workbench } from './Workbench';
+
+const WORKBENCH_MIN_WIDTH = 900;
+
+async function startPreview() {
+  const root = createRoot(document.getElementById('root'));
+  const query = Object.fromEntries(new URLSearchParams(location.search));
+  if (window.innerWidth >= WORKBENCH_MIN_WIDTH && query.frame !== 'off') {
+    root.render(<Workbench initialQuery={query} />);
+    return;
+  }
+
+  setFontScale(Number(query.fontScale ?? 1));
+  const [services] = await Promise.all([
+    createPreviewServices(query),
+    ...[...document.fonts].map(font => font.load()),
+  ]);
+  const initialRoute = query.screen && {
+    name: query.screen,
+    params: query.params && JSON.parse(query.params),
+  };
+  // The workbench, the browser tests and the scripts drive the app through this object.
+  window.preview = { services, setFontScale };
+  performance.mark('appStart');
+  root.render(
+    <>
+      <App services={services} initialRoute={initialRoute} />
+      <ReminderTray scheduler={services.scheduler} />
+    </>,
+  );
+}
+
+startPreview().catch(error => {
+  document.body.textContent = error.message;
+  throw error;
+});

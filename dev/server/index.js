@@ -1,0 +1,11 @@
+const { servePreviewFiles } = require('./servePreviewFiles');
+
+/** Puts the preview's routes in front of Metro's. */
+function addPreviewRoutes(metroMiddleware) {
+  return (request, response, next) =>
+    servePreviewFiles(request, response, () =>
+      metroMiddleware(request, response, next),
+    );
+}
+
+module.exports = { addPreviewRoutes };

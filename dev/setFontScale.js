@@ -1,0 +1,14 @@
+import { Dimensions } from 'react-native';
+
+let fontScale = 1;
+
+// react-native-web always reports 1. This listener runs before those of the app's components.
+Dimensions.addEventListener('change', dimensions =>
+  Object.assign(dimensions.window, { fontScale }),
+);
+
+/** Simulates the phone's text size setting. */
+export function setFontScale(value) {
+  fontScale = value;
+  window.visualViewport.dispatchEvent(new Event('resize'));
+}

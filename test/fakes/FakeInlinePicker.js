@@ -1,0 +1,76 @@
+import dayjs from 'dayjs';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../src/components/common/AppText';
+import { IconButton } from '../../src/components/common/IconButton';
+import { TextField } from '../../src/components/forms/TextField';
+import { ThemeScope } from '../../src/context/ThemeContext';
+
+const MODES = {
+  date: {
+    format: 'YYYY-MM-DD',
+    prefix: '',
+    wheels: { month: 'MMM', day: 'D', year: 'YYYY' },
+  },
+  time: {
+    format: 'HH:mm',
+    prefix: '2000-01-01T',
+    wheels: { hour: 'h A', minute: ':mm' },
+  },
+};
+
+/** Stands in for the iOS wheels. `value` is a local date or a local time, as `mode` says. */
+export function FakeInlinePicker({ mode, value, minDate, maxDate, onChange }) {
+  const { format, prefix, wheels } = MODES[mode];
+  const [text, setText] = useState(value);
+  const selection = dayjs(prefix + value);
+  const isSelectable = candidate =>
+    dayjs(prefix + candidate).format(format) === candidate &&
+    candidate >= (minDate ?? candidate) &&
+    candidate <= (maxDate ?? candidate);
+
+  function handleTextChange(newText) {
+    setText(newText);
+    if (isSelectable(newText)) {
+      onChange(newText);
+    }
+  }
+
+  function renderStepButton(unit, step) {
+    const candidate = selection.add(step, unit).format(format);
+    return (
+      <IconButton
+        icon={step > 0 ? 'chevron-up' : 'chevron-down'}
+        label={`${step > 0 ? 'Next' : 'Previous'} ${unit}`}
+        tone="green"
+        isDisabled={!isSelectable(candidate)}
+        onPress={() => handleTextChange(candidate)}
+      />
+    );
+  }
+
+  return (
+    <ThemeScope maxTextScale={1}>
+      <View style={styles.wheels}>
+        {Object.entries(wheels).map(([unit, wheelFormat]) => (
+          <View key={unit} style={styles.wheel}>
+            {renderStepButton(unit, 1)}
+            <AppText variant="heading">{selection.format(wheelFormat)}</AppText>
+            {renderStepButton(unit, -1)}
+          </View>
+        ))}
+      </View>
+      <TextField
+        label="Or type it"
+        unit={format}
+        value={text}
+        onChange={handleTextChange}
+      />
+    </ThemeScope>
+  );
+}
+
+const styles = StyleSheet.create({
+  wheels: { flexDirection: 'row', justifyContent: 'space-evenly' },
+  wheel: { alignItems: 'center', gap: 8 },
+});
