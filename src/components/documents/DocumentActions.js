@@ -1,0 +1,61 @@
+import { useRef, useState } from 'react';
+import {
+  usePrintDocumentMutation,
+  useShareDocumentMutation,
+} from '../../store/documentApi';
+import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
+import { Notice } from '../common/Notice';
+
+const BUSY_LABEL = 'Preparing…';
+const FAILURE_MESSAGES = {
+  print: 'This did not print. Please try again.',
+  share:
+    'The PDF was not shared. Your phone may be low on storage. Please try again.',
+};
+
+/**
+ * Print and Share PDF buttons. `renderHtml(services)` returns the document's source, or a promise
+ * of it. `fileName` includes the .pdf extension, and `title` names the share sheet.
+ */
+export function DocumentActions({ renderHtml, fileName, title }) {
+  const [printDocument] = usePrintDocumentMutation();
+  const [shareDocument] = useShareDocumentMutation();
+  const [{ pendingAction, failedAction }, setStatus] = useState({});
+  // Two taps can arrive before the render that disables the buttons.
+  const isRunning = useRef(false);
+
+  async function runAction(action, startMutation) {
+    if (isRunning.current) {
+      return;
+    }
+    isRunning.current = true;
+    setStatus({ pendingAction: action });
+    const { error } = await startMutation({ renderHtml, fileName, title });
+    setStatus(error ? { failedAction: action } : {});
+    isRunning.current = false;
+  }
+
+  return (
+    <>
+      {failedAction && (
+        <Notice tone="red" message={FAILURE_MESSAGES[failedAction]} isAlert />
+      )}
+      <ButtonRow weights={[1, 2]}>
+        <Button
+          label={pendingAction === 'print' ? BUSY_LABEL : 'Print'}
+          icon="printer"
+          variant="outlined"
+          isDisabled={Boolean(pendingAction)}
+          onPress={() => runAction('print', printDocument)}
+        />
+        <Button
+          label={pendingAction === 'share' ? BUSY_LABEL : 'Share PDF'}
+          icon="export-variant"
+          isDisabled={Boolean(pendingAction)}
+          onPress={() => runAction('share', shareDocument)}
+        />
+      </ButtonRow>
+    </>
+  );
+}
