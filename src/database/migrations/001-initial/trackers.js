@@ -24,9 +24,14 @@ export const TRACKER_SCHEMA = [
   ) STRICT`,
   'CREATE INDEX sputumEntriesByDate ON sputumEntries (localDate)',
   'CREATE INDEX sputumEntriesByInstant ON sputumEntries (takenAt)',
+  'CREATE INDEX sputumEntriesByColor ON sputumEntries (color, takenAt)',
   `CREATE TABLE quitState (
     id INTEGER PRIMARY KEY CHECK (id = 1),
-    quitAt INTEGER,
-    timeKnown INTEGER NOT NULL CHECK (timeKnown IN (0, 1))
+    quitAt INTEGER NOT NULL,
+    timeKnown INTEGER NOT NULL CHECK (timeKnown = (localTime IS NOT NULL)),
+    localDate TEXT NOT NULL CHECK (localDate IS date(localDate)),
+    localTime TEXT CHECK (localTime IS strftime('%H:%M', localTime)),
+    cigarettesPerDay INTEGER CHECK (cigarettesPerDay BETWEEN 1 AND 200),
+    packPrice REAL CHECK (packPrice BETWEEN 1 AND 100)
   ) STRICT`,
 ];

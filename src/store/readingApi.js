@@ -1,0 +1,55 @@
+import {
+  deleteReading,
+  getLatestReading,
+  getReading,
+  getReadingPage,
+  listReadingsByDateRange,
+  saveReading,
+} from '../database/readingRepository';
+import { baseApi } from './baseApi';
+import { HISTORY_PAGING } from './historyPaging';
+
+export const {
+  useGetReadingQuery,
+  useGetLatestReadingQuery,
+  useListReadingsQuery,
+  useListReadingPagesInfiniteQuery,
+  useSaveReadingMutation,
+  useDeleteReadingMutation,
+} = baseApi.injectEndpoints({
+  endpoints: build => ({
+    getReading: build.query({
+      query: id => services => getReading(services.database, id),
+      providesTags: ['Reading'],
+    }),
+    getLatestReading: build.query({
+      query: () => services => getLatestReading(services.database),
+      providesTags: ['Reading'],
+    }),
+    listReadings: build.query({
+      query: range => services =>
+        listReadingsByDateRange(services.database, range),
+      providesTags: ['Reading'],
+    }),
+    listReadingPages: build.infiniteQuery({
+      infiniteQueryOptions: HISTORY_PAGING,
+      query:
+        ({ pageParam }) =>
+        services =>
+          getReadingPage(services.database, pageParam),
+      providesTags: ['Reading'],
+    }),
+    saveReading: build.mutation({
+      query: reading => services =>
+        saveReading(services.database, {
+          ...reading,
+          id: reading.id ?? services.ids.createId(),
+        }),
+      invalidatesTags: ['Reading'],
+    }),
+    deleteReading: build.mutation({
+      query: id => services => deleteReading(services.database, id),
+      invalidatesTags: ['Reading'],
+    }),
+  }),
+});
