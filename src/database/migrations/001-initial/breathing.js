@@ -8,7 +8,8 @@ export const BREATHING_SCHEMA = [
     localTime TEXT NOT NULL CHECK (localTime IS strftime('%H:%M', localTime)),
     durationSeconds INTEGER NOT NULL CHECK (durationSeconds >= 0),
     cycles INTEGER NOT NULL CHECK (cycles >= 0),
-    completed INTEGER NOT NULL CHECK (completed IN (0, 1))
+    completed INTEGER NOT NULL CHECK (completed IN (0, 1)),
+    isRescue INTEGER NOT NULL DEFAULT 0 CHECK (isRescue IN (0, 1))
   ) STRICT`,
   'CREATE INDEX breathingSessionsByDate ON breathingSessions (localDate, startedAt)',
 ];

@@ -1,0 +1,38 @@
+import { defineTable } from './defineTable';
+
+const sessionTable = defineTable('breathingSessions', {
+  booleanColumns: ['completed', 'isRescue'],
+});
+
+/** Oldest first. */
+export function listBreathingSessionsByDateRange(
+  database,
+  { startDate, endDate },
+) {
+  return sessionTable.selectRecords(
+    database,
+    'WHERE localDate BETWEEN ? AND ? ORDER BY localDate, startedAt',
+    [startDate, endDate],
+  );
+}
+
+/** Newest first. */
+export function listRecentBreathingSessions(database, limit) {
+  return sessionTable.selectRecords(
+    database,
+    'ORDER BY localDate DESC, startedAt DESC LIMIT ?',
+    [limit],
+  );
+}
+
+export function insertBreathingSessions(database, sessions) {
+  return sessionTable.insertRecords(database, sessions);
+}
+
+export function saveBreathingSession(database, session) {
+  return sessionTable.upsertRecord(database, session);
+}
+
+export function deleteBreathingSession(database, sessionId) {
+  return sessionTable.deleteRecord(database, sessionId);
+}

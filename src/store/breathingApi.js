@@ -1,0 +1,30 @@
+import {
+  deleteBreathingSession,
+  listRecentBreathingSessions,
+  saveBreathingSession,
+} from '../database/breathingRepository';
+import { baseApi } from './baseApi';
+
+export const {
+  useListRecentBreathingSessionsQuery,
+  useSaveBreathingSessionMutation,
+  useDeleteBreathingSessionMutation,
+} = baseApi.injectEndpoints({
+  endpoints: build => ({
+    listRecentBreathingSessions: build.query({
+      query: limit => services =>
+        listRecentBreathingSessions(services.database, limit),
+      providesTags: ['BreathingSession'],
+    }),
+    saveBreathingSession: build.mutation({
+      query: session => services =>
+        saveBreathingSession(services.database, session),
+      invalidatesTags: ['BreathingSession'],
+    }),
+    deleteBreathingSession: build.mutation({
+      query: sessionId => services =>
+        deleteBreathingSession(services.database, sessionId),
+      invalidatesTags: ['BreathingSession'],
+    }),
+  }),
+});
