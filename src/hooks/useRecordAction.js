@@ -4,7 +4,7 @@ import { useSnackbar } from '../context/SnackbarContext';
 import { useHaptics } from './useHaptics';
 
 // A hand with a tremor often taps twice within this interval.
-const REPEAT_TAP_INTERVAL_MS = 700;
+const REPEAT_TAP_INTERVAL_MS = 500;
 
 export const SAVE_FAILURE_MESSAGE =
   'Nothing was saved. Your phone may be low on storage. Please try again.';

@@ -1,5 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import {
+  createContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { FormProvider, useFormState } from 'react-hook-form';
 import { useHaptics } from '../../hooks/useHaptics';
 import { SAVE_FAILURE_MESSAGE } from '../../hooks/useRecordAction';
@@ -7,6 +13,9 @@ import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
 import { DiscardGuard } from './DiscardGuard';
 import { SaveButton } from './SaveButton';
+
+/** Holds a function that closes the form without saving or asking. */
+export const CloseFormContext = createContext(null);
 
 /**
  * A Screen around a `form` from useValidatedForm. It saves once however often Save is tapped,
@@ -27,6 +36,7 @@ export function FormScreen({
   const { isDirty } = useFormState({ control: form.control });
   const [outcome, setOutcome] = useState({ status: 'editing' });
   const hasSaveStarted = useRef(false);
+  const isFinished = ['saved', 'closed'].includes(outcome.status);
 
   async function saveValues(values) {
     if (hasSaveStarted.current) {
@@ -45,13 +55,15 @@ export function FormScreen({
 
   // Leaving waits for the render that disables DiscardGuard.
   const leaveScreen = useEffectEvent(() =>
-    onSaved ? onSaved(outcome.result) : navigation.goBack(),
+    outcome.status === 'saved' && onSaved
+      ? onSaved(outcome.result)
+      : navigation.goBack(),
   );
   useEffect(() => {
-    if (outcome.status === 'saved') {
+    if (isFinished) {
       leaveScreen();
     }
-  }, [outcome.status]);
+  }, [isFinished]);
 
   const footer = (
     <>
@@ -68,9 +80,11 @@ export function FormScreen({
   return (
     <FormProvider {...form}>
       <Screen exitKind="close" footer={footer} {...screenProps}>
-        {children}
+        <CloseFormContext value={() => setOutcome({ status: 'closed' })}>
+          {children}
+        </CloseFormContext>
       </Screen>
-      <DiscardGuard hasUnsavedChanges={isDirty && outcome.status !== 'saved'} />
+      <DiscardGuard hasUnsavedChanges={isDirty && !isFinished} />
     </FormProvider>
   );
 }
