@@ -13,8 +13,16 @@ export const CHECK_IN_SCHEMA = [
   `CREATE TABLE actionPlan (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     zones TEXT NOT NULL CHECK (json_type(zones) = 'object'),
-    clinicianPhone TEXT,
-    emergencyNumber TEXT,
+    clinicianPhone TEXT CHECK (clinicianPhone GLOB '*[0-9]*[0-9]*'),
+    emergencyNumber TEXT CHECK (emergencyNumber GLOB '*[0-9]*[0-9]*'),
+    updatedAt INTEGER NOT NULL
+  ) STRICT`,
+  `CREATE TABLE emergencyInfo (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    fullName TEXT,
+    allergies TEXT,
+    oxygenPrescription TEXT,
+    contacts TEXT NOT NULL CHECK (json_type(contacts) = 'array'),
     updatedAt INTEGER NOT NULL
   ) STRICT`,
   `CREATE TABLE exacerbations (
@@ -28,4 +36,19 @@ export const CHECK_IN_SCHEMA = [
     note TEXT
   ) STRICT`,
   'CREATE INDEX exacerbationsByDate ON exacerbations (startDate)',
+  `CREATE INDEX exacerbationsByEndDate ON exacerbations (ifnull(endDate, '9999-12-31'))`,
+  `CREATE TABLE baselineResets (
+    localDate TEXT NOT NULL CHECK (localDate IS date(localDate)),
+    metric TEXT NOT NULL CHECK (metric IN ('breathlessness', 'rescueUses', 'spo2RoomAir', 'spo2OnOxygen')),
+    value INTEGER NOT NULL CHECK (value >= 0),
+    PRIMARY KEY (localDate, metric)
+  ) STRICT`,
+  // Each metric's column holds its frozen baseline at the start of localDate, or NULL.
+  `CREATE TABLE baselineCheckpoints (
+    localDate TEXT PRIMARY KEY CHECK (localDate IS date(localDate)),
+    breathlessness REAL CHECK (breathlessness BETWEEN 0 AND 10),
+    rescueUses REAL CHECK (rescueUses >= 0),
+    spo2RoomAir REAL CHECK (spo2RoomAir BETWEEN 50 AND 100),
+    spo2OnOxygen REAL CHECK (spo2OnOxygen BETWEEN 50 AND 100)
+  ) STRICT`,
 ];

@@ -1,0 +1,7 @@
+/** Keyed by the CARE_FLAGS of domain/exacerbations. */
+export const CARE_LABELS = {
+  tookSteroids: 'Steroids',
+  tookAntibiotics: 'Antibiotics',
+  hadEmergencyVisit: 'Emergency visit',
+  hadHospitalStay: 'Hospital stay',
+};

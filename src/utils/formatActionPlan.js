@@ -1,0 +1,19 @@
+/** The action plan as text for the Listen button. `plan` can be null or undefined. */
+import { ZONE_LABELS } from '../content/checkIn';
+import { ZONES } from '../domain/checkIns';
+
+export function formatZoneSteps(plan, zone) {
+  const steps = plan?.zones[zone].steps;
+  return steps ? `Your ${zone} zone steps.\n${steps}` : '';
+}
+
+export function formatActionPlan(plan) {
+  return ZONES.map(zone => {
+    const { signs, steps } = plan?.zones[zone] ?? {};
+    return [
+      `${ZONE_LABELS[zone]}.`,
+      `My signs: ${signs ?? 'Not filled in.'}`,
+      `My steps: ${steps ?? 'Not filled in.'}`,
+    ].join('\n');
+  }).join('\n');
+}
