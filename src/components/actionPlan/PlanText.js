@@ -1,0 +1,12 @@
+import { splitPlanLines } from '../../domain/actionPlan';
+import { AppText } from '../common/AppText';
+import { BulletList } from '../common/BulletList';
+
+/** The user's own signs or steps, with one bullet for each typed line. `text` can be null. */
+export function PlanText({ text, variant }) {
+  return text ? (
+    <BulletList items={splitPlanLines(text)} variant={variant} />
+  ) : (
+    <AppText variant="secondary">Not filled in</AppText>
+  );
+}

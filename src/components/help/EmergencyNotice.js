@@ -1,0 +1,28 @@
+import { useEmergencyNumber } from '../../hooks/useEmergencyNumber';
+import { ButtonRow } from '../common/ButtonRow';
+import { Notice } from '../common/Notice';
+import { EmergencyCallButton } from './CallButtons';
+import { RouteButton } from './RouteButton';
+
+/** States the emergency sign that was recorded (`title`), with the emergency call and Get Help. */
+export function EmergencyNotice({ title, isAlert = true }) {
+  const { numberText } = useEmergencyNumber();
+  return (
+    <Notice
+      tone="red"
+      title={title}
+      message={`This can be an emergency. If it is happening now, call ${numberText}. If it has passed, contact your clinician.`}
+      isAlert={isAlert}
+    >
+      <ButtonRow>
+        <EmergencyCallButton />
+        <RouteButton
+          routeName="GetHelp"
+          label="Get help"
+          icon="lifebuoy"
+          variant="dangerSurface"
+        />
+      </ButtonRow>
+    </Notice>
+  );
+}
