@@ -1,10 +1,13 @@
 const { servePreviewFiles } = require('./servePreviewFiles');
+const { serveProviderFakes } = require('./serveProviderFakes');
 
 /** Puts the preview's routes in front of Metro's. */
 function addPreviewRoutes(metroMiddleware) {
   return (request, response, next) =>
     servePreviewFiles(request, response, () =>
-      metroMiddleware(request, response, next),
+      serveProviderFakes(request, response, () =>
+        metroMiddleware(request, response, next),
+      ),
     );
 }
 

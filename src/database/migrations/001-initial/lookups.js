@@ -1,12 +1,35 @@
 export const LOOKUP_SCHEMA = [
+  `CREATE TABLE airReadings (
+    id INTEGER PRIMARY KEY,
+    locationKey TEXT NOT NULL UNIQUE,
+    fetchedAt INTEGER NOT NULL,
+    reportingArea TEXT NOT NULL,
+    reportingAgency TEXT,
+    parameter TEXT NOT NULL,
+    aqi INTEGER NOT NULL CHECK (aqi >= 0),
+    otherPollutants TEXT NOT NULL CHECK (json_type(otherPollutants) = 'array'),
+    observedDate TEXT NOT NULL CHECK (date(observedDate) IS NOT NULL),
+    observedTime TEXT NOT NULL CHECK (observedTime GLOB '[0-2][0-9]:[0-5][0-9]'),
+    timeZoneLabel TEXT
+  ) STRICT`,
   `CREATE TABLE foodProducts (
-    barcode TEXT PRIMARY KEY,
+    barcode TEXT PRIMARY KEY CHECK (length(barcode) IN (8, 13) AND barcode NOT GLOB '*[^0-9]*'),
+    lookupStatus TEXT NOT NULL CHECK (lookupStatus IN ('found', 'notFound', 'failed')),
     name TEXT,
     brand TEXT,
-    energyKcal100g REAL,
-    salt100g REAL,
-    satFat100g REAL,
-    protein100g REAL,
-    fetchedAt INTEGER NOT NULL
+    basisUnit TEXT NOT NULL DEFAULT 'g' CHECK (basisUnit IN ('g', 'ml')),
+    isPrepared INTEGER NOT NULL DEFAULT 0 CHECK (isPrepared IN (0, 1)),
+    energyKcal100g REAL CHECK (energyKcal100g >= 0),
+    salt100g REAL CHECK (salt100g >= 0),
+    satFat100g REAL CHECK (satFat100g >= 0),
+    protein100g REAL CHECK (protein100g >= 0),
+    servingSize TEXT,
+    energyKcalServing REAL CHECK (energyKcalServing >= 0),
+    saltServing REAL CHECK (saltServing >= 0),
+    satFatServing REAL CHECK (satFatServing >= 0),
+    proteinServing REAL CHECK (proteinServing >= 0),
+    fetchedAt INTEGER NOT NULL,
+    scannedAt INTEGER NOT NULL
   ) STRICT`,
+  'CREATE INDEX foodProductsByScannedAt ON foodProducts (scannedAt)',
 ];

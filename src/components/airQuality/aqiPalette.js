@@ -1,0 +1,16 @@
+const DARK_INK = '#10201C';
+const LIGHT_INK = '#FFFFFF';
+
+/** AirNow requires EPA's official `color` for each category, so it is the same in both themes. */
+export const AQI_PALETTE = {
+  good: { color: '#00E400', icon: 'leaf', iconColor: DARK_INK },
+  moderate: { color: '#FFFF00', icon: 'weather-hazy', iconColor: DARK_INK },
+  sensitive: { color: '#FF7E00', icon: 'lungs', iconColor: DARK_INK },
+  unhealthy: {
+    color: '#FF0000',
+    icon: 'exclamation-thick',
+    iconColor: LIGHT_INK,
+  },
+  veryUnhealthy: { color: '#8F3F97', icon: 'alert', iconColor: LIGHT_INK },
+  hazardous: { color: '#7E0023', icon: 'alert-octagon', iconColor: LIGHT_INK },
+};

@@ -1,0 +1,103 @@
+/** EPA's name for each AQI category, and its guidance for people with lung disease, reworded. */
+export const AQI_CATEGORY_TEXT = {
+  good: {
+    name: 'Good',
+    guidance: 'The EPA lists no limits on activity at this level.',
+  },
+  moderate: {
+    name: 'Moderate',
+    guidance:
+      'If poor air bothers you more than most people, think about doing less long or hard activity outside.',
+  },
+  sensitive: {
+    name: 'Unhealthy for Sensitive Groups',
+    guidance:
+      'This includes people with lung disease. Cut back on long or hard activity outside, and rest more often.',
+  },
+  unhealthy: {
+    name: 'Unhealthy',
+    guidance: 'Avoid long or hard activity outside.',
+  },
+  veryUnhealthy: {
+    name: 'Very Unhealthy',
+    guidance: 'Avoid all activity outside.',
+  },
+  hazardous: {
+    name: 'Hazardous',
+    guidance: 'Stay inside, and keep your activity low.',
+  },
+};
+
+export const POLLUTANT_NAMES = new Map([
+  ['PM2.5', 'Fine particles (PM2.5)'],
+  ['PM10', 'Coarse dust (PM10)'],
+  ['OZONE', 'Ozone'],
+]);
+
+/**
+ * Each reason for having no current reading. `remedy` is 'retry', 'editLocation', 'allowLocation'
+ * or null. `shortLabel` stands in for a reading on the Today chip and the My COPD tile.
+ */
+export const AIR_PROBLEMS = {
+  offline: {
+    icon: 'wifi-off',
+    title: 'Air quality unavailable',
+    message:
+      'You are offline. The app will check again when you are back online.',
+    shortLabel: 'Offline',
+    remedy: 'retry',
+  },
+  failed: {
+    icon: 'cloud-alert',
+    title: 'Air quality unavailable',
+    message: 'The app could not get a new reading. Try again in a few minutes.',
+    shortLabel: 'Unavailable',
+    remedy: 'retry',
+  },
+  noApiKey: {
+    icon: 'cloud-off-outline',
+    title: 'Air quality unavailable',
+    message:
+      'This copy of the app is not set up to get air readings. You can find them at AirNow.gov.',
+    shortLabel: 'Unavailable',
+    remedy: null,
+  },
+  noLocation: {
+    icon: 'map-marker-plus',
+    title: 'See the air near you',
+    message:
+      'Add a ZIP code or use your location. Readings cover the United States only.',
+    shortLabel: 'Add your area',
+    remedy: 'editLocation',
+  },
+  locationDenied: {
+    icon: 'map-marker-off',
+    title: 'Location is turned off',
+    message: 'Let Meadowlark use your location, or enter a US ZIP code.',
+    shortLabel: 'Location is off',
+    remedy: 'allowLocation',
+  },
+  locationUnavailable: {
+    icon: 'map-marker-question',
+    title: 'Your location was not found',
+    message:
+      'Check that location is on for this phone, or enter a US ZIP code.',
+    shortLabel: 'No location',
+    remedy: 'retry',
+  },
+  invalidZip: {
+    icon: 'map-marker-alert',
+    title: 'Check your ZIP code',
+    message: 'AirNow does not know this ZIP code. Check each digit.',
+    shortLabel: 'Check your ZIP',
+    remedy: 'editLocation',
+  },
+  noCoverage: {
+    icon: 'map-search',
+    title: 'No readings for this area',
+    message:
+      'AirNow covers places in the United States that are near an air monitor. Try the ZIP code of a larger town near you.',
+    shortLabel: 'No readings',
+    remedy: 'editLocation',
+  },
+};
