@@ -17,3 +17,14 @@ export function splitIntoChunks(items, chunkSize) {
     (_, index) => items.slice(index * chunkSize, (index + 1) * chunkSize),
   );
 }
+
+/** Returns a copy in ascending order of a number or string key. */
+export function sortBy(items, getKey) {
+  return items
+    .map(item => ({ item, key: getKey(item) }))
+    .sort(
+      (first, second) =>
+        Number(first.key > second.key) - Number(first.key < second.key),
+    )
+    .map(({ item }) => item);
+}

@@ -20,6 +20,7 @@ export const TAG_TYPES = [
   'QuitState',
   'Reading',
   'Sputum',
+  'TimeZone',
 ];
 
 /** Reads and writes of local data. Each area adds its endpoints with `injectEndpoints`. */

@@ -11,36 +11,51 @@ export const MEDICATION_SCHEMA = [
     days TEXT NOT NULL CHECK (json_type(days) = 'array'),
     startDate TEXT CHECK (startDate IS date(startDate)),
     endDate TEXT CHECK (endDate IS date(endDate) AND endDate >= startDate),
+    courseSteps TEXT NOT NULL CHECK (json_type(courseSteps) = 'array'),
     isRescue INTEGER NOT NULL CHECK (isRescue IN (0, 1)),
     reminderOn INTEGER NOT NULL CHECK (reminderOn IN (0, 1)),
     notes TEXT,
+    supply TEXT CHECK (json_type(supply) = 'object'),
     createdAt INTEGER NOT NULL,
     pausedAt INTEGER,
-    archived INTEGER NOT NULL CHECK (archived IN (0, 1))
+    archived INTEGER NOT NULL CHECK (archived IN (0, 1)),
+    storedThroughDate TEXT NOT NULL CHECK (storedThroughDate IS date(storedThroughDate)),
+    CHECK ((startDate IS NULL) = (endDate IS NULL))
   ) STRICT`,
   `CREATE TABLE doseEvents (
-    id TEXT PRIMARY KEY,
+    id TEXT PRIMARY KEY CHECK (id = localDate || '/' || slotIndex || '/' || medicationId),
     medicationId TEXT NOT NULL REFERENCES medications (id) ON DELETE CASCADE,
     localDate TEXT NOT NULL CHECK (localDate IS date(localDate)),
-    slotId INTEGER NOT NULL,
+    slotIndex INTEGER NOT NULL,
     localTime TEXT NOT NULL CHECK (localTime IS strftime('%H:%M', localTime)),
     scheduledAt INTEGER NOT NULL,
+    medicationName TEXT NOT NULL,
     doseText TEXT NOT NULL,
     status TEXT NOT NULL CHECK (status IN ('due', 'taken', 'skipped')),
     actedAt INTEGER CHECK ((actedAt IS NULL) = (status = 'due')),
+    supplyUnits REAL NOT NULL CHECK (supplyUnits >= 0),
     snoozedUntil INTEGER,
-    UNIQUE (medicationId, localDate, slotId)
+    isInTimeZoneGap INTEGER NOT NULL CHECK (isInTimeZoneGap IN (0, 1))
   ) STRICT`,
   'CREATE INDEX doseEventsByDate ON doseEvents (localDate)',
+  'CREATE INDEX doseEventsByMedication ON doseEvents (medicationId, localDate, localTime)',
   `CREATE TABLE medicationUses (
     id TEXT PRIMARY KEY,
     medicationId TEXT NOT NULL REFERENCES medications (id) ON DELETE CASCADE,
     takenAt INTEGER NOT NULL,
     localDate TEXT NOT NULL CHECK (localDate IS date(localDate)),
     localTime TEXT NOT NULL CHECK (localTime IS strftime('%H:%M', localTime)),
+    medicationName TEXT NOT NULL,
     doseText TEXT NOT NULL,
-    isRescue INTEGER NOT NULL CHECK (isRescue IN (0, 1))
+    isRescue INTEGER NOT NULL CHECK (isRescue IN (0, 1)),
+    supplyUnits REAL NOT NULL CHECK (supplyUnits >= 0)
   ) STRICT`,
   'CREATE INDEX medicationUsesByDate ON medicationUses (localDate)',
   'CREATE INDEX medicationUsesByMedication ON medicationUses (medicationId, takenAt)',
+  `CREATE TABLE timeZoneState (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    timeZone TEXT NOT NULL,
+    utcOffsetMinutes INTEGER NOT NULL,
+    hasUnseenChange INTEGER NOT NULL CHECK (hasUnseenChange IN (0, 1))
+  ) STRICT`,
 ];

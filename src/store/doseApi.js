@@ -1,0 +1,58 @@
+import { getLastTakenDose, listDoseHistory } from '../database/doseRepository';
+import {
+  getTimeZoneState,
+  markTimeZoneChangeSeen,
+} from '../database/timeZoneRepository';
+import { recordDoses } from '../services/intakes';
+import { listDoses, listDosesByIds } from '../services/listDoses';
+import { syncDoseEvents } from '../services/syncDoseEvents';
+import { baseApi } from './baseApi';
+
+export const {
+  useListDosesQuery,
+  useListDosesByIdsQuery,
+  useListDoseHistoryQuery,
+  useGetLastTakenDoseQuery,
+  useRecordDosesMutation,
+  useSyncDoseEventsMutation,
+  useGetTimeZoneStateQuery,
+  useMarkTimeZoneChangeSeenMutation,
+} = baseApi.injectEndpoints({
+  endpoints: build => ({
+    listDoses: build.query({
+      query: range => services => listDoses(services, range),
+      providesTags: ['Dose'],
+    }),
+    listDosesByIds: build.query({
+      query: doseIds => services => listDosesByIds(services, doseIds ?? []),
+      transformResponse: doses => (doses.length > 0 ? doses : null),
+      providesTags: ['Dose'],
+    }),
+    listDoseHistory: build.query({
+      query: page => services => listDoseHistory(services.database, page),
+      providesTags: ['Dose'],
+    }),
+    getLastTakenDose: build.query({
+      query: medicationId => services =>
+        getLastTakenDose(services.database, medicationId),
+      providesTags: ['Dose'],
+    }),
+    recordDoses: build.mutation({
+      query: request => services => recordDoses(services, request),
+      invalidatesTags: ['Dose', 'Medication'],
+    }),
+    // A notification button can also have changed doses and supplies while the app was away.
+    syncDoseEvents: build.mutation({
+      query: () => syncDoseEvents,
+      invalidatesTags: ['Dose', 'Medication', 'TimeZone'],
+    }),
+    getTimeZoneState: build.query({
+      query: () => services => getTimeZoneState(services.database),
+      providesTags: ['TimeZone'],
+    }),
+    markTimeZoneChangeSeen: build.mutation({
+      query: () => services => markTimeZoneChangeSeen(services.database),
+      invalidatesTags: ['TimeZone'],
+    }),
+  }),
+});
