@@ -45,7 +45,7 @@ Type your plan into this app in the words your clinician used. The app never fil
     'You do not have a plan yet.',
     'A step in your plan is not clear.',
   ],
-  relatedRoute: 'ActionPlan',
+  relatedToolId: 'actionPlan',
   sourceIds: ['PH', 'NJH2', 'NIH'],
   statementsToVerify: [],
   reviewedOn: null,

@@ -42,7 +42,7 @@ If you have thoughts of ending your life or hurting yourself, **call or text 988
     'Your feelings get in the way of daily life.',
     'You are short of breath more often than usual.',
   ],
-  relatedRoute: 'RecoveryPositions',
+  relatedToolId: 'pursedLipBreathing',
   sourceIds: ['ALA8', 'MLP1', 'CC3', 'MLP3', 'NHLBI1', 'ACEP'],
   statementsToVerify: [
     'The crisis line: call or text 988 (no source)',

@@ -46,7 +46,7 @@ If you struggle to breathe or talk, do not drive on. **Call your local emergency
     'Your route takes you high into the mountains.',
     'Outings leave you more short of breath than they used to.',
   ],
-  relatedRoute: 'AirQuality',
+  relatedToolId: 'airQuality',
   sourceIds: ['ADAM2', 'STL', 'ALA7', 'ALA9', 'CC3', 'ALA6', 'ADAM1', 'LW3'],
   statementsToVerify: [
     'Tanks ride upright, away from heat and out of the trunk, with a window open and no smoking (secondary sources)',

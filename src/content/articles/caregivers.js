@@ -45,7 +45,7 @@ The National Heart, Lung, and Blood Institute has a COPD Caregiver's Toolkit onl
     'They have a fever or new leg swelling. Call now.',
     'They need more care than you can give.',
   ],
-  relatedRoute: 'ActionPlan',
+  relatedToolId: 'actionPlan',
   sourceIds: ['CARE1', 'CARE2', 'NJH2', 'NIH', 'NHLBI1', 'ACEP'],
   statementsToVerify: [
     'The tips on offering help and taking breaks (general knowledge)',

@@ -51,7 +51,7 @@ Pick one of these to start with. Small steps count.
     'Daily tasks are getting harder.',
     'You have questions about your tests or your care.',
   ],
-  relatedRoute: 'ActionPlan',
+  relatedToolId: 'actionPlan',
   sourceIds: ['NIH', 'NJH2', 'NFID'],
   statementsToVerify: [
     'The plain descriptions of the name, the airways and spirometry (general knowledge)',

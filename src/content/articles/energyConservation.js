@@ -42,7 +42,7 @@ It can be hard to ask. But friends and family often want to help and do not know
     'Washing or dressing is getting harder.',
     'You need more help at home.',
   ],
-  relatedRoute: 'Breathe',
+  relatedToolId: 'pacedBreathing',
   sourceIds: ['ALA7', 'HLBC', 'MLP1', 'LW2'],
   statementsToVerify: [
     'Breathe out on effort, and never hold the breath (secondary source)',

@@ -1,7 +1,7 @@
 export const EXACERBATIONS = {
   id: 'exacerbations',
   topicId: 'copd',
-  title: 'Spotting a flare-up early',
+  title: 'Spotting flare-ups early',
   summary: 'The first signs to watch for, and when to call.',
   keyPoints: [
     'Know your usual, so that you notice a change.',
@@ -52,7 +52,7 @@ Share this list with the people close to you. They may need to make the call.
     'You have a fever or new swelling in your legs. Call now.',
     'You are not sure what to do.',
   ],
-  relatedRoute: 'CheckIn',
+  relatedToolId: 'checkIn',
   sourceIds: ['ROME', 'NJH2', 'PH', 'PARK', 'NHLBI1', 'ACEP'],
   statementsToVerify: [
     'Other health problems can feel the same as a flare-up (general knowledge)',

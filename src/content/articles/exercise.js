@@ -47,7 +47,7 @@ Some days you will do less than others. Be proud of what you did, and try again 
     'You had to stop because you felt dizzy or unwell.',
     'Your usual walk is getting harder.',
   ],
-  relatedRoute: 'Breathe',
+  relatedToolId: 'seatedMovement',
   sourceIds: ['NIH', 'HSE', 'MLML', 'CC3', 'LIN', 'ANT', 'LW2'],
   statementsToVerify: [
     'Step counts for walking, and the method for stairs (secondary sources)',

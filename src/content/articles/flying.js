@@ -37,7 +37,7 @@ Use the oxygen setting your clinician gave you for the flight. Do not change it 
     'You were in the hospital not long ago.',
     'Your breathing changes before or after you fly.',
   ],
-  relatedRoute: 'AppointmentPrep',
+  relatedToolId: 'appointmentPrep',
   sourceIds: ['ADAM2', 'FAA', 'ALA6', 'POC1', 'POC2'],
   statementsToVerify: [
     'Some people need oxygen only in flight (secondary source)',

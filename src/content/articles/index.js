@@ -54,3 +54,13 @@ export const ARTICLES = [
 export function listArticlesByTopic(topicId) {
   return ARTICLES.filter(article => article.topicId === topicId);
 }
+
+export function findArticle(articleId) {
+  return ARTICLES.find(article => article.id === articleId);
+}
+
+/** Returns undefined for the last article of a topic. */
+export function findNextArticle(article) {
+  const topicArticles = listArticlesByTopic(article.topicId);
+  return topicArticles[topicArticles.indexOf(article) + 1];
+}

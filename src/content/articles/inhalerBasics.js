@@ -44,7 +44,7 @@ At your next visit, bring your inhalers and show how you use them. One small fix
     'Your inhaler is hard to load, press or breathe from.',
     'You think a medicine is causing a side effect.',
   ],
-  relatedRoute: 'InhalerCoach',
+  relatedToolId: 'inhalerCoach',
   sourceIds: ['MSD1', 'DPI', 'CC1', 'ACA', 'FLEX', 'ALA2', 'MOL', 'ACL'],
   statementsToVerify: [
     'Urgent help for sudden breathlessness after a dose, or a swollen face or throat (secondary source)',

@@ -46,7 +46,7 @@ Never cook with gas while you wear oxygen.
     'You have lost your appetite or are losing weight.',
     'You cough or choke when you eat or drink.',
   ],
-  relatedRoute: 'FoodScanner',
+  relatedToolId: 'foodScanner',
   sourceIds: ['MAYO3', 'CC2', 'HLBC', 'STL', 'ALA5'],
   statementsToVerify: [
     'Four to six small meals, resting first, sitting upright, small bites, eating early and avoiding bloating (secondary source)',

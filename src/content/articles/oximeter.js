@@ -44,7 +44,7 @@ Never let a number talk you out of getting help. **Call your local emergency num
     'Your readings are lower than your usual.',
     'You feel worse, even if the number has not changed.',
   ],
-  relatedRoute: 'Readings',
+  relatedToolId: 'readings',
   sourceIds: ['ATS4', 'OXI', 'NHLBI1', 'ACEP', 'FDA3', 'FDA4', 'ATS3', 'SJO'],
   statementsToVerify: [
     'Sit still, warm hands, no polish, and weigh symptoms with the number (secondary source)',

@@ -43,7 +43,7 @@ Starting oxygen is a big change, and it can stir up mixed feelings. Give yoursel
     'You are more tired than usual, or wake with headaches.',
     'You find it hard to use your oxygen as prescribed.',
   ],
-  relatedRoute: 'Readings',
+  relatedToolId: 'readings',
   sourceIds: ['ATS1', 'FDA1', 'NHLBI2', 'FDA3'],
   statementsToVerify: [
     'Never change the flow unless told to (secondary source)',

@@ -48,7 +48,7 @@ In an outage, switch to your backup and call your supplier early. If you are abo
     'You wake with headaches or feel more tired than usual.',
     'Your gear is too heavy or hard to use.',
   ],
-  relatedRoute: 'Medications',
+  relatedToolId: 'emergencySheet',
   sourceIds: ['NHLBI2', 'STL', 'FDA3'],
   statementsToVerify: [
     'Never turn the flow down or stop oxygen unprompted (secondary source)',

@@ -49,7 +49,7 @@ If a fire starts, get out first. Then **call your local emergency number.** In t
     'You have tripped on your tubing.',
     'You cannot use your oxygen as prescribed.',
   ],
-  relatedRoute: 'EmergencySheet',
+  relatedToolId: 'emergencySheet',
   sourceIds: ['STL', 'ADAM1', 'FDA3'],
   statementsToVerify: [
     'No smoking, signs, alarms, an extinguisher, appliances to avoid, and no storage in closets or trunks (secondary source)',

@@ -43,7 +43,7 @@ The exercises in this app are not rehab, and they do not take its place.
     'You have just come home from the hospital.',
     'You would like a referral.',
   ],
-  relatedRoute: 'AppointmentPrep',
+  relatedToolId: 'appointmentPrep',
   sourceIds: ['MLP3', 'JAMA', 'MCR'],
   statementsToVerify: [
     'Medicare Part B coverage and its conditions (secondary source)',

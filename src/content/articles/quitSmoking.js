@@ -48,7 +48,7 @@ One cigarette does not erase your work. Think about what led to it, and what you
     'Your cough or breathing gets worse after you quit.',
     'You feel low or anxious, and it does not lift.',
   ],
-  relatedRoute: 'QuitSmoking',
+  relatedToolId: 'quitSmoking',
   sourceIds: ['NIH', 'LHS', 'ERJ', 'MLP2', 'NJH3', 'ADAM1'],
   statementsToVerify: [
     'The Spanish quit line, 1-855-335-3569 (no source)',

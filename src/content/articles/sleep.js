@@ -48,7 +48,7 @@ If you struggle to breathe or talk, or have chest pain, **call your local emerge
     'You wake with a headache.',
     'You are thinking of taking a sleep aid.',
   ],
-  relatedRoute: 'RecoveryPositions',
+  relatedToolId: 'recoveryPositions',
   sourceIds: ['SF1', 'SF2', 'CC3', 'NJH2', 'NHLBI1', 'ACEP'],
   statementsToVerify: [
     'The description and signs of sleep apnea (general knowledge)',

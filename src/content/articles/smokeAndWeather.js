@@ -46,7 +46,7 @@ If you struggle to breathe or talk, **call your local emergency number.**
     'You need your rescue inhaler more often.',
     'You cannot keep your home cool or free of smoke.',
   ],
-  relatedRoute: 'AirQuality',
+  relatedToolId: 'airQuality',
   sourceIds: ['ALA9', 'AQI', 'LW3', 'CDC3', 'WSF'],
   statementsToVerify: [
     'The AQI ranges (secondary source)',

@@ -45,7 +45,7 @@ Change one thing at a time. Eating enough still matters, so speak up if less sal
     'You are more short of breath than usual.',
     'You are not sure how much salt or fluid is right for you.',
   ],
-  relatedRoute: 'FoodScanner',
+  relatedToolId: 'foodScanner',
   sourceIds: ['FDA2', 'NIH2', 'MAYO3', 'PARK'],
   statementsToVerify: [
     'The examples of salty foods and ways to cut back (general knowledge)',

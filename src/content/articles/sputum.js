@@ -44,7 +44,7 @@ Do not wait to see if it clears. Any blood needs a call right now. **Call your l
     'Its color, amount or thickness is not your usual.',
     'You have a fever. Call now.',
   ],
-  relatedRoute: 'SputumLog',
+  relatedToolId: 'sputumLog',
   sourceIds: ['CC2', 'SPU1', 'NJH2', 'PARK2', 'ESN', 'ACP', 'OUH', 'VW'],
   statementsToVerify: [
     'The huff sequence, one or two huffs at a time, and not hard enough to wheeze (secondary sources)',

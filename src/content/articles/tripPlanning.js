@@ -49,7 +49,7 @@ If you will cross time zones, ask your pharmacist how to time your medicines. Th
     'Your breathing is not your usual before you leave.',
     'You feel worse while you are away. Do not wait until you get home.',
   ],
-  relatedRoute: 'EmergencySheet',
+  relatedToolId: 'emergencySheet',
   sourceIds: ['ADAM2', 'ALA7', 'HLBC', 'NJH2'],
   statementsToVerify: [
     'Keep medicines in the bag that stays with you (no source)',

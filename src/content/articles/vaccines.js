@@ -46,7 +46,7 @@ Do not wait for it to pass. Take out your action plan and call your clinician ea
     'You feel unwell, or your cough or mucus changes.',
     'You are not sure which vaccines you need.',
   ],
-  relatedRoute: 'AppointmentPrep',
+  relatedToolId: 'appointmentPrep',
   sourceIds: ['NFID', 'NIH', 'ROME', 'PARK', 'VAC', 'RSV'],
   statementsToVerify: [
     'Pneumococcal and RSV vaccines belong on the list (secondary sources)',

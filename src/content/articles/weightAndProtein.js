@@ -44,7 +44,7 @@ A dietitian is an expert in food and health. They can build a plan around your t
     'You feel weaker, or have little wish to eat.',
     'You have new swelling in your legs. Call now.',
   ],
-  relatedRoute: 'FoodScanner',
+  relatedToolId: 'foodScanner',
   sourceIds: ['TAMU', 'MAYO3', 'PARK', 'ALA5'],
   statementsToVerify: [
     'Small meals are easier, and a dietitian can help (secondary source)',

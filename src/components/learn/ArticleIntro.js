@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+import {
+  formatReadingTime,
+  formatReviewNote,
+  KEY_POINTS_HEADING,
+} from '../../utils/formatArticle';
+import { AppText } from '../common/AppText';
+import { BulletList } from '../common/BulletList';
+import { Card } from '../common/Card';
+import { ArticleDetail } from './ArticleDetail';
+
+/** An article's title, reading time, review note and key points. */
+export function ArticleIntro({ article }) {
+  const { title, keyPoints, reviewedOn } = article;
+  return (
+    <>
+      <AppText variant="heading" isHeading>
+        {title}
+      </AppText>
+      <View>
+        <ArticleDetail icon="clock-outline" text={formatReadingTime(article)} />
+        <ArticleDetail
+          icon={reviewedOn ? 'check-decagram' : 'information-outline'}
+          text={formatReviewNote(reviewedOn)}
+        />
+      </View>
+      <Card>
+        <AppText variant="subheading" isHeading>
+          {KEY_POINTS_HEADING}
+        </AppText>
+        <BulletList items={keyPoints} />
+      </Card>
+    </>
+  );
+}

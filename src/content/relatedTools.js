@@ -1,0 +1,90 @@
+/** The tools that an article's `relatedToolId` can name: a route, its params and its list row. */
+export const RELATED_TOOLS = {
+  actionPlan: {
+    route: 'ActionPlan',
+    icon: 'traffic-light',
+    title: 'Action Plan',
+    subtitle: 'Keep your steps close',
+  },
+  airQuality: {
+    route: 'AirQuality',
+    icon: 'leaf',
+    title: 'Air Quality',
+    subtitle: 'Check the air near you',
+  },
+  appointmentPrep: {
+    route: 'AppointmentPrep',
+    icon: 'file-document-outline',
+    title: 'Appointment Prep',
+    subtitle: 'Save questions for your visit',
+  },
+  checkIn: {
+    route: 'CheckIn',
+    icon: 'clipboard-pulse-outline',
+    title: 'Daily Check-in',
+    subtitle: 'Note how you are today',
+  },
+  emergencySheet: {
+    route: 'EmergencySheet',
+    icon: 'card-account-details-outline',
+    title: 'Emergency sheet',
+    subtitle: 'Print your medicines and plan',
+  },
+  foodScanner: {
+    route: 'FoodScanner',
+    icon: 'barcode-scan',
+    title: 'Food Scanner',
+    subtitle: 'Look up salt and protein',
+  },
+  inhalerCoach: {
+    route: 'InhalerCoach',
+    icon: 'inhaler',
+    title: 'Inhaler & Spacer Coach',
+    subtitle: 'See the steps for your device',
+  },
+  pacedBreathing: {
+    route: 'TechniqueIntro',
+    params: { techniqueId: 'paced' },
+    icon: 'walk',
+    title: 'Paced breathing',
+    subtitle: 'Match your breath to your steps',
+  },
+  pursedLipBreathing: {
+    route: 'TechniqueIntro',
+    params: { techniqueId: 'pursedLip' },
+    icon: 'weather-windy',
+    title: 'Pursed-lip breathing',
+    subtitle: 'Practice while you are calm',
+  },
+  quitSmoking: {
+    route: 'QuitSmoking',
+    icon: 'smoking-off',
+    title: 'Quit Smoking',
+    subtitle: 'Set a date and see the timeline',
+  },
+  readings: {
+    route: 'Readings',
+    icon: 'heart-pulse',
+    title: 'Oxygen & Symptoms',
+    subtitle: 'Keep track of your readings',
+  },
+  recoveryPositions: {
+    route: 'RecoveryPositions',
+    icon: 'seat-recline-normal',
+    title: 'Recovery positions',
+    subtitle: 'See ways to sit and lie down',
+  },
+  seatedMovement: {
+    route: 'TechniqueIntro',
+    params: { techniqueId: 'seatedMovement' },
+    icon: 'seat',
+    title: 'Gentle seated movement',
+    subtitle: 'Move from your chair',
+  },
+  sputumLog: {
+    route: 'SputumLog',
+    icon: 'water-outline',
+    title: 'Sputum Log',
+    subtitle: 'Keep track of your mucus',
+  },
+};
