@@ -1,0 +1,152 @@
+/** Page 1 of the summary. The medication table is last, so only it can continue on page 2. */
+import {
+  NONE_RECORDED,
+  OXYGEN_USE_LABELS,
+  SUMMARY_DEFINITIONS,
+} from '../../content/summary';
+import { getLocalTime } from '../../domain/dates';
+import { formatShortDate } from '../formatDate';
+import { formatCount } from '../formatText';
+import { formatTime } from '../formatTime';
+import { html } from '../html';
+import { listSummaryFacts } from './formatFacts';
+import {
+  formatCoverage,
+  formatPulse,
+  formatQuestion,
+  formatRecipient,
+  formatRegimen,
+  formatSummaryRange,
+  formatSymptomDays,
+  formatUsage,
+  SPO2_COLUMNS,
+} from './formatOverview';
+import { renderFigure } from './renderFigure';
+
+function renderHeader(summary) {
+  const { displayName, appointment, range, createdAt, is24HourClock } = summary;
+  const createdText = `${formatShortDate(range.endDate)}, ${formatTime(getLocalTime(createdAt), is24HourClock)}`;
+  return html`<header>
+    <div>
+      <h1>${displayName ?? 'Name: ____________________'}</h1>
+      <p><b>COPD summary, ${formatSummaryRange(summary)}</b></p>
+      ${appointment && html`<p>${formatRecipient(summary)}</p>`}
+    </div>
+    <div class="origin">
+      <p><b>Patient-entered, not verified</b></p>
+      <p>${formatCoverage(summary)}</p>
+      <p>Made in Meadowlark, ${createdText}</p>
+    </div>
+  </header>`;
+}
+
+function renderQuestions({ questions }, shownCount) {
+  const laterCount = questions.length - shownCount;
+  const laterText = `${formatCount(laterCount, 'more question')} after this page`;
+  return html`<h2>
+      Questions ${laterCount > 0 && html`<small>${laterText}</small>`}
+    </h2>
+    ${
+      questions.length === 0
+        ? html`<p>${NONE_RECORDED}</p>`
+        : html`<ol>
+            ${questions.slice(0, shownCount).map(question => html`<li>${formatQuestion(question)}</li>`)}
+          </ol>`
+    }`;
+}
+
+function renderFact({ label, value, unit, detail }) {
+  return html`<div>
+    <h3>${label}</h3>
+    <p class="value">
+      ${value ? html`<b>${value}</b> ${unit}` : NONE_RECORDED}
+    </p>
+    <p class="detail">${detail}</p>
+  </div>`;
+}
+
+function renderSpo2Row(label, statistics) {
+  return html`<tr>
+    <th>${label}</th>
+    ${
+      statistics
+        ? SPO2_COLUMNS.map(
+            ({ formatValue }) => html`<td>${formatValue(statistics)}</td>`,
+          )
+        : html`<td colspan="${SPO2_COLUMNS.length}">${NONE_RECORDED}</td>`
+    }
+  </tr>`;
+}
+
+function renderReadings(summary) {
+  return html`<table class="readings">
+    <thead>
+      <tr>
+        <th>SpO<sub>2</sub></th>
+        ${SPO2_COLUMNS.map(({ label }) => html`<th>${label}</th>`)}
+      </tr>
+    </thead>
+    ${Object.entries(OXYGEN_USE_LABELS).map(([oxygenUse, label]) => renderSpo2Row(label, summary.spo2[oxygenUse]))}
+    <tr>
+      <th>Pulse</th>
+      <td colspan="${SPO2_COLUMNS.length}">${formatPulse(summary)}</td>
+    </tr>
+    <tr>
+      <th>Symptoms</th>
+      <td colspan="${SPO2_COLUMNS.length}">${formatSymptomDays(summary)}</td>
+    </tr>
+  </table>`;
+}
+
+function renderMedicationRow(row, summary) {
+  const { medication, doseCounts } = row;
+  const usageText = formatUsage(row);
+  return html`<tr>
+    <td><b>${medication.name}</b> ${formatRegimen(row, summary)}</td>
+    ${
+      doseCounts
+        ? html`<td class="count">
+              ${`${doseCounts.takenCount} of ${doseCounts.totalCount}`}
+              ${usageText && html`<br />and ${usageText}`}
+            </td>
+            <td class="count">${doseCounts.skippedCount}</td>
+            <td class="count">${doseCounts.missedCount}</td>`
+        : html`<td class="count">${usageText}</td>
+            <td colspan="2"></td>`
+    }
+  </tr>`;
+}
+
+function renderMedications(summary) {
+  const rows = summary.medicationRows.map(row =>
+    renderMedicationRow(row, summary),
+  );
+  return html`<table>
+    <thead>
+      <tr>
+        <th>Medications</th>
+        ${['Taken', 'Skipped', 'Missed'].map(label => html`<th class="count">${label}</th>`)}
+      </tr>
+    </thead>
+    ${
+      rows.length > 0
+        ? rows
+        : html`<tr>
+            <td colspan="4">${NONE_RECORDED}</td>
+          </tr>`
+    }
+  </table>`;
+}
+
+export function renderOverview(summary, questionCount) {
+  return html`<section class="overview">
+    ${renderHeader(summary)} ${renderQuestions(summary, questionCount)}
+    <div class="facts">${listSummaryFacts(summary).map(renderFact)}</div>
+    ${renderFigure(summary)}
+    <p class="detail">
+      Breathlessness bars: black is a red zone day, gray a yellow zone day. A
+      blank is no entry. ${SUMMARY_DEFINITIONS.join(' ')}
+    </p>
+    ${renderReadings(summary)} ${renderMedications(summary)}
+  </section>`;
+}
