@@ -1,4 +1,4 @@
-import { defineLogTable } from './defineLogTable';
+import { defineLogTable, NEWEST_FIRST } from './defineLogTable';
 
 const readingTable = defineLogTable('readings', {
   booleanColumns: ['onOxygen'],
@@ -12,3 +12,12 @@ export const listReadingsByDateRange = readingTable.selectByDateRange;
 export const insertReadings = readingTable.insertRecords;
 export const saveReading = readingTable.upsertRecord;
 export const deleteReading = readingTable.deleteRecord;
+
+/** Returns the most recently recorded `o2Flow`, or null. */
+export async function getLatestFlow(database) {
+  const reading = await readingTable.selectRecord(
+    database,
+    `WHERE o2Flow IS NOT NULL ${NEWEST_FIRST}`,
+  );
+  return reading?.o2Flow ?? null;
+}

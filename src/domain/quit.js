@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { getInstant, MINUTE_MS } from './dates';
+import { getInstant, getLocalDate, MINUTE_MS } from './dates';
 import { createNumberSchema } from './fieldSchemas';
 
 const HOUR_MINUTES = 60;
@@ -89,6 +89,10 @@ export function getMilestoneStatus(index, { reachedCount }) {
     return 'reached';
   }
   return index === reachedCount + 1 ? 'next' : 'upcoming';
+}
+
+export function getMilestoneDate({ offsetMinutes }, { quitAt }) {
+  return getLocalDate(quitAt + offsetMinutes * MINUTE_MS);
 }
 
 /** Returns null without `cigarettesPerDay`. `savedDollars` is null without `packPrice`. */

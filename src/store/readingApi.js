@@ -1,5 +1,7 @@
+import { listCheckInsByDateRange } from '../database/checkInRepository';
 import {
   deleteReading,
+  getLatestFlow,
   getLatestReading,
   getReading,
   getReadingPage,
@@ -12,7 +14,9 @@ import { HISTORY_PAGING } from './historyPaging';
 export const {
   useGetReadingQuery,
   useGetLatestReadingQuery,
+  useGetLatestFlowQuery,
   useListReadingsQuery,
+  useGetChartRecordsQuery,
   useListReadingPagesInfiniteQuery,
   useSaveReadingMutation,
   useDeleteReadingMutation,
@@ -26,10 +30,23 @@ export const {
       query: () => services => getLatestReading(services.database),
       providesTags: ['Reading'],
     }),
+    getLatestFlow: build.query({
+      query: () => services => getLatestFlow(services.database),
+      providesTags: ['Reading'],
+    }),
     listReadings: build.query({
       query: range => services =>
         listReadingsByDateRange(services.database, range),
       providesTags: ['Reading'],
+    }),
+    getChartRecords: build.query({
+      query:
+        range =>
+        async ({ database }) => ({
+          readings: await listReadingsByDateRange(database, range),
+          checkIns: await listCheckInsByDateRange(database, range),
+        }),
+      providesTags: ['Reading', 'CheckIn'],
     }),
     listReadingPages: build.infiniteQuery({
       infiniteQueryOptions: HISTORY_PAGING,
@@ -40,11 +57,7 @@ export const {
       providesTags: ['Reading'],
     }),
     saveReading: build.mutation({
-      query: reading => services =>
-        saveReading(services.database, {
-          ...reading,
-          id: reading.id ?? services.ids.createId(),
-        }),
+      query: reading => services => saveReading(services.database, reading),
       invalidatesTags: ['Reading'],
     }),
     deleteReading: build.mutation({

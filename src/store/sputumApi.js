@@ -47,11 +47,7 @@ export const {
       providesTags: ['Sputum'],
     }),
     saveSputumEntry: build.mutation({
-      query: entry => services =>
-        saveSputumEntry(services.database, {
-          ...entry,
-          id: entry.id ?? services.ids.createId(),
-        }),
+      query: entry => services => saveSputumEntry(services.database, entry),
       invalidatesTags: ['Sputum'],
     }),
     deleteSputumEntry: build.mutation({

@@ -1,4 +1,6 @@
 import { SYMPTOM_LABELS } from '../content/symptoms';
+import { LOW_SPO2_THRESHOLD } from '../domain/readings';
+import { formatDate } from './formatDate';
 import { formatList } from './formatText';
 
 /** "wheezing and cough" */
@@ -33,4 +35,14 @@ export function formatReading(reading) {
   ]
     .filter(Boolean)
     .join(', ');
+}
+
+/** States how many of the chronological `lowReadings` there are, and the date of the last. */
+export function formatLowReadings(lowReadings, today) {
+  const { localDate } = lowReadings.at(-1);
+  const dateText =
+    localDate === today ? 'today' : `on ${formatDate(localDate, today)}`;
+  return lowReadings.length === 1
+    ? `A reading ${dateText} was below ${LOW_SPO2_THRESHOLD}%`
+    : `${lowReadings.length} readings were below ${LOW_SPO2_THRESHOLD}%, the last one ${dateText}`;
 }

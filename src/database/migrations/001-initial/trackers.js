@@ -12,6 +12,7 @@ export const TRACKER_SCHEMA = [
   ) STRICT`,
   'CREATE INDEX readingsByDate ON readings (localDate)',
   'CREATE INDEX readingsByInstant ON readings (takenAt)',
+  'CREATE INDEX readingsWithFlow ON readings (takenAt) WHERE o2Flow IS NOT NULL',
   `CREATE TABLE sputumEntries (
     id TEXT PRIMARY KEY,
     takenAt INTEGER NOT NULL,

@@ -1,0 +1,43 @@
+/** The messages that the reading form shows for its current values, before Save. */
+import { useWatch } from 'react-hook-form';
+import * as v from 'valibot';
+import { LOW_SPO2_DETAIL } from '../../content/symptoms';
+import {
+  isLowSpo2,
+  listEmergencySymptoms,
+  LOW_SPO2_THRESHOLD,
+  spo2Schema,
+} from '../../domain/readings';
+import { formatSymptoms } from '../../utils/formatReading';
+import { ClinicianReminder } from '../common/ClinicianReminder';
+import { EmergencyNotice } from '../help/EmergencyNotice';
+import { ScrollTarget } from './ScrollTarget';
+
+export function LowSpo2Notice() {
+  const { success, output: spo2 } = v.safeParse(
+    spo2Schema,
+    useWatch({ name: 'spo2' }),
+  );
+  if (!success || !isLowSpo2(spo2)) {
+    return null;
+  }
+  return (
+    <ClinicianReminder
+      title={`This reading is below ${LOW_SPO2_THRESHOLD}%`}
+      detail={LOW_SPO2_DETAIL}
+      isAlert
+    />
+  );
+}
+
+export function EmergencySymptomNotice() {
+  const symptoms = listEmergencySymptoms(useWatch({ name: 'symptoms' }));
+  if (symptoms.length === 0) {
+    return null;
+  }
+  return (
+    <ScrollTarget>
+      <EmergencyNotice title={`You noted ${formatSymptoms(symptoms)}`} />
+    </ScrollTarget>
+  );
+}
