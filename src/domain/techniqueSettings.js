@@ -5,7 +5,7 @@ export const COUNT_DURATIONS_MS = { slow: 1250, medium: 1000, fast: 800 };
 export const DEFAULT_PACE = 'medium';
 
 /** The stored value of the `techniqueSettings` preference, keyed by technique id. */
-export const TECHNIQUE_SETTINGS_SCHEMA = v.record(
+export const techniqueSettingsSchema = v.record(
   v.string(),
   v.strictObject({
     pace: v.picklist(Object.keys(COUNT_DURATIONS_MS)),

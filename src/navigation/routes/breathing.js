@@ -1,2 +1,7 @@
-export const BREATHING_SCREENS = {};
-export const BREATHING_RESCUE_SCREENS = {};
+import { BreathingPlayerScreen } from '../../screens/breathe/BreathingPlayerScreen';
+import { RescueBreathingScreen } from '../../screens/breathe/RescueBreathingScreen';
+
+export const BREATHING_SCREENS = { BreathingPlayer: BreathingPlayerScreen };
+export const BREATHING_RESCUE_SCREENS = {
+  RescueBreathing: RescueBreathingScreen,
+};

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { useServices } from '../context/ServicesContext';
+import { useSnackbar } from '../context/SnackbarContext';
+import { createSessionRecord } from '../domain/breathingSession';
+import { useSaveBreathingSessionMutation } from '../store/breathingApi';
+import { useSessionTimer } from './useSessionTimer';
+
+export const SESSION_NOT_SAVED_MESSAGE =
+  'This session was not saved. Your phone may be low on storage.';
+
+/**
+ * Runs `plan`, keeps the screen awake, and writes the session's one row each time the timer
+ * halts, so a session survives even if the system ends the app in the background.
+ */
+export function useBreathingSession(plan) {
+  const { clock, ids, keepAwake } = useServices();
+  const navigation = useNavigation();
+  const showSnackbar = useSnackbar();
+  const [saveSession, { isError: hasSaveFailed }] =
+    useSaveBreathingSessionMutation();
+  const [id] = useState(() => ids.createId());
+  const [startedAt] = useState(() => clock.getNow());
+
+  const saveProgress = useCallback(
+    elapsedMs =>
+      saveSession(createSessionRecord({ id, startedAt, plan, elapsedMs })),
+    [id, plan, saveSession, startedAt],
+  );
+  const timer = useSessionTimer(plan, saveProgress);
+  const { status, elapsedMs } = timer;
+
+  useEffect(() => {
+    if (status !== 'running') {
+      return undefined;
+    }
+    keepAwake.activateKeepAwake(id);
+    return () => {
+      keepAwake.deactivateKeepAwake(id);
+    };
+  }, [id, keepAwake, status]);
+
+  // A failure is not reported on a pause, where the message would cover Get Help.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        if (status !== 'ended') {
+          saveProgress(elapsedMs)
+            .unwrap()
+            .catch(() => showSnackbar({ message: SESSION_NOT_SAVED_MESSAGE }));
+        }
+      }),
+    [elapsedMs, navigation, saveProgress, showSnackbar, status],
+  );
+
+  return { ...timer, hasSaveFailed, retrySave: () => saveProgress(elapsedMs) };
+}

@@ -1,0 +1,3 @@
+module.exports = [
+  { name: 'breathing-rescue', query: { screen: 'RescueBreathing' } },
+];
