@@ -4,6 +4,12 @@ export const ZONE_LABELS = {
   red: 'Red zone',
 };
 
+export const ZONE_DESCRIPTIONS = {
+  green: 'For your usual days',
+  yellow: 'For days when you feel worse',
+  red: 'For when you need help right away',
+};
+
 function createScaleOptions(firstValue, labels) {
   return labels.map((label, index) => ({ value: firstValue + index, label }));
 }

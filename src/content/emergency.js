@@ -15,3 +15,13 @@ export const EMERGENCY_GUIDE = {
 
 /** Leads the emergency sheet, for a person who cannot speak. */
 export const EMERGENCY_STATEMENT = 'I have COPD and I am short of breath.';
+
+/** Stands for a blank field. "None" would tell a paramedic something that the user never said. */
+export const BLANK_FIELD_TEXT = 'Not filled in';
+
+/** The emergency sheet's text fields, in display order. */
+export const EMERGENCY_FACT_LABELS = {
+  name: 'Name',
+  allergies: 'Allergies',
+  oxygenPrescription: 'Prescribed oxygen',
+};

@@ -5,3 +5,6 @@ export const CARE_LABELS = {
   hadEmergencyVisit: 'Emergency visit',
   hadHospitalStay: 'Hospital stay',
 };
+
+export const EXACERBATION_DEFINITION =
+  'A flare-up is when your breathing, cough or mucus gets worse than usual.';

@@ -50,3 +50,17 @@ export function createCheckInFormSchema(earlierZone) {
     ),
   );
 }
+
+/** A second check-in of a day starts unanswered, and keeps only the note of `storedCheckIn`. */
+export function getCheckInFormValues(storedCheckIn, isEditing) {
+  const source = isEditing ? storedCheckIn : {};
+  return {
+    breathlessness: source.breathlessness ?? null,
+    sputumChange: source.sputumChange ?? null,
+    energy: source.energy ?? null,
+    sleep: source.sleep ?? null,
+    note: storedCheckIn?.note ?? '',
+    // A peakZone above the zone means that the user already chose "Things changed".
+    isCorrection: source.peakZone === source.zone ? null : false,
+  };
+}

@@ -26,3 +26,13 @@ export const emergencyInfoFormSchema = v.object({
   oxygenPrescription: createOptionalTextSchema(MAX_FACT_LENGTH),
   contacts: emergencyContactsSchema,
 });
+
+/** `emergencyInfo` is null until the user saves the form. */
+export function getEmergencyInfoFormValues(emergencyInfo) {
+  return {
+    fullName: emergencyInfo?.fullName ?? '',
+    allergies: emergencyInfo?.allergies ?? '',
+    oxygenPrescription: emergencyInfo?.oxygenPrescription ?? '',
+    contacts: emergencyInfo?.contacts ?? [],
+  };
+}

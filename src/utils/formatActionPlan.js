@@ -1,5 +1,6 @@
 /** The action plan as text for the Listen button. `plan` can be null or undefined. */
 import { ZONE_LABELS } from '../content/checkIn';
+import { BLANK_FIELD_TEXT } from '../content/emergency';
 import { ZONES } from '../domain/checkIns';
 
 export function formatZoneSteps(plan, zone) {
@@ -12,8 +13,8 @@ export function formatActionPlan(plan) {
     const { signs, steps } = plan?.zones[zone] ?? {};
     return [
       `${ZONE_LABELS[zone]}.`,
-      `My signs: ${signs ?? 'Not filled in.'}`,
-      `My steps: ${steps ?? 'Not filled in.'}`,
+      `My signs: ${signs ?? BLANK_FIELD_TEXT}`,
+      `My steps: ${steps ?? BLANK_FIELD_TEXT}`,
     ].join('\n');
   }).join('\n');
 }

@@ -1,3 +1,4 @@
+import { BLANK_FIELD_TEXT } from '../../content/emergency';
 import { splitPlanLines } from '../../domain/actionPlan';
 import { AppText } from '../common/AppText';
 import { BulletList } from '../common/BulletList';
@@ -7,6 +8,6 @@ export function PlanText({ text, variant }) {
   return text ? (
     <BulletList items={splitPlanLines(text)} variant={variant} />
   ) : (
-    <AppText variant="secondary">Not filled in</AppText>
+    <AppText variant="secondary">{BLANK_FIELD_TEXT}</AppText>
   );
 }

@@ -34,6 +34,7 @@ export function ZoneHeading({
 
 const styles = StyleSheet.create({
   row: {
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -1,0 +1,37 @@
+import { LOW_SPO2_DETAIL } from '../../content/symptoms';
+import { getDayFindings } from '../../domain/dayFindings';
+import { useToday } from '../../hooks/useNow';
+import { useGetCheckInQuery } from '../../store/checkInApi';
+import { useListReadingsQuery } from '../../store/readingApi';
+import { useListSputumEntriesQuery } from '../../store/sputumApi';
+import { formatDayFindings } from '../../utils/formatDayFindings';
+import { ClinicianReminder } from '../common/ClinicianReminder';
+import { EmergencyNotice } from './EmergencyNotice';
+import { RouteButton } from './RouteButton';
+
+/** On Today: one reminder for all of today's entries that call for one, and nothing without any. */
+export function TodayClinicianReminder() {
+  const today = useToday();
+  const range = { startDate: today, endDate: today };
+  const { currentData: checkIn } = useGetCheckInQuery(today);
+  const { currentData: readings = [] } = useListReadingsQuery(range);
+  const { currentData: sputumEntries = [] } = useListSputumEntriesQuery(range);
+  const findings = getDayFindings({ checkIn, readings, sputumEntries });
+  const title = formatDayFindings(findings);
+
+  if (title === null) {
+    return null;
+  }
+  if (findings.emergencySymptoms.length > 0 || findings.hasBlood) {
+    return <EmergencyNotice title={title} isAlert={false} />;
+  }
+  return (
+    <ClinicianReminder
+      title={title}
+      detail={findings.lowSpo2 !== null && LOW_SPO2_DETAIL}
+      tone={findings.peakZone === 'red' ? 'red' : 'amber'}
+    >
+      <RouteButton routeName="ActionPlan" label="My plan" variant="surface" />
+    </ClinicianReminder>
+  );
+}
