@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 import {
   formatReadingTime,
-  formatReviewNote,
   KEY_POINTS_HEADING,
 } from '../../utils/formatArticle';
 import { AppText } from '../common/AppText';
 import { BulletList } from '../common/BulletList';
 import { Card } from '../common/Card';
 import { ArticleDetail } from './ArticleDetail';
+import { ReviewNote } from './ReviewNote';
 
 /** An article's title, reading time, review note and key points. */
 export function ArticleIntro({ article }) {
@@ -19,10 +19,7 @@ export function ArticleIntro({ article }) {
       </AppText>
       <View>
         <ArticleDetail icon="clock-outline" text={formatReadingTime(article)} />
-        <ArticleDetail
-          icon={reviewedOn ? 'check-decagram' : 'information-outline'}
-          text={formatReviewNote(reviewedOn)}
-        />
+        <ReviewNote reviewedOn={reviewedOn} />
       </View>
       <Card>
         <AppText variant="subheading" isHeading>

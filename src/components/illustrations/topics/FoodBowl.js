@@ -67,7 +67,7 @@ function MilkGlass() {
 export function FoodBowl() {
   return (
     <>
-      <Ellipse cx={112} cy={139} rx={82} ry={5} fill={PALETTE.shadow} />
+      <Ellipse cx={114} cy={139} rx={84} ry={5} fill={PALETTE.shadow} />
       <Broccoli />
       <Carrot />
       <Apple />

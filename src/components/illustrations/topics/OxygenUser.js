@@ -5,10 +5,10 @@ import { PALETTE } from './palette';
 function Woman() {
   return (
     <>
-      <Path d="M22 138c0-26 18-38 46-38s46 12 46 38z" fill={PALETTE.violet} />
+      <Path d="M22 138c0-26 18-38 46-38s46 12 46 38z" fill={PALETTE.yellow} />
       <Path
         d="M86 102c18 4 28 16 28 36H98c0-14-3-26-12-36z"
-        fill={PALETTE.violetShade}
+        fill={PALETTE.yellowShade}
       />
       <Path d="M58 84h20v17a10 10 0 0 1-20 0z" fill={PALETTE.skinShade} />
       <Circle cx={68} cy={20} r={12} fill={PALETTE.silverShade} />
@@ -19,6 +19,7 @@ function Woman() {
         d="M40 58c-2-18 10-31 28-31s30 13 28 31c-12-2-22-8-28-17-6 9-16 15-28 17z"
         fill={PALETTE.silver}
       />
+      <Stroke d="M52 77h2M82 77h2" color={PALETTE.rose} width={7} />
       <Stroke d="M57 60v1M79 60v1" color={PALETTE.ink} width={5} />
       <Stroke d="M61 81q7 5 14 0" color={PALETTE.redShade} width={2.5} />
       <Stroke d="M65 68q3 2 6 0" color={PALETTE.skinShade} width={4} />

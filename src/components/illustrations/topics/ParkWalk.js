@@ -37,7 +37,7 @@ function Park() {
 function Walker() {
   return (
     <>
-      <Stroke d="m121 68 13-6" color={PALETTE.darkSkin} width={8} />
+      <Stroke d="m121 68 13-6M107 38l-1 9" color={PALETTE.darkSkin} width={8} />
       <Stroke d="m108 52 11 17 7-3" color={PALETTE.tealShade} width={10} />
       <Stroke d="m102 88-6 22-14 14" color={PALETTE.blueShade} width={13} />
       <Stroke d="m106 88 13 19 5 21" color={PALETTE.blue} width={13} />
@@ -54,7 +54,8 @@ function Walker() {
         fill={PALETTE.silver}
       />
       <Stroke d="M116 25v1" color={PALETTE.ink} width={3.5} />
-      <Stroke d="M111 33q3 3 7 1" color={PALETTE.white} width={2.2} />
+      <Stroke d="M111 34q3 3 7 1" color={PALETTE.ink} width={2} />
+      <Circle cx={123} cy={29} r={3} fill={PALETTE.darkSkin} />
     </>
   );
 }

@@ -37,7 +37,7 @@ function Suitcase() {
 
 function Plane() {
   return (
-    <G transform="translate(143 52) rotate(-32)">
+    <G transform="translate(149 47) rotate(-32)">
       <Path
         d="M16-6-10-39q-2-2-5-2h-5l13 35V6l-13 35h5q3 0 5-2L16 6zM-27-4l-10-13h-7l5 17-5 17h7l10-13z"
         fill={PALETTE.blueShade}
@@ -61,12 +61,11 @@ export function SuitcaseAndPlane() {
     <>
       <Ellipse cx={62} cy={139} rx={44} ry={5} fill={PALETTE.shadow} />
       <Path
-        d="M124 130a11 11 0 0 1-1-22 16 16 0 0 1 30-4 11 11 0 0 1 15 7 10 10 0 0 1-2 19z"
-        fill={PALETTE.silver}
-      />
-      <Path
-        d="M122 124a9 9 0 0 1 1-16 16 16 0 0 1 30-4 11 11 0 0 1 15 7c3 7-2 13-8 13z"
+        d="M128 133a10 10 0 0 1-1-20 15 15 0 0 1 28-4 10 10 0 0 1 14 6 9 9 0 0 1-1 18z"
         fill={PALETTE.white}
+        stroke={PALETTE.silver}
+        strokeWidth={2.5}
+        strokeLinejoin="round"
       />
       <Plane />
       <Suitcase />
