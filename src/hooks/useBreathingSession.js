@@ -4,6 +4,7 @@ import { useServices } from '../context/ServicesContext';
 import { useSnackbar } from '../context/SnackbarContext';
 import { createSessionRecord } from '../domain/breathingSession';
 import { useSaveBreathingSessionMutation } from '../store/breathingApi';
+import { useKeepAwake } from './useKeepAwake';
 import { useSessionTimer } from './useSessionTimer';
 
 export const SESSION_NOT_SAVED_MESSAGE =
@@ -14,7 +15,7 @@ export const SESSION_NOT_SAVED_MESSAGE =
  * halts, so a session survives even if the system ends the app in the background.
  */
 export function useBreathingSession(plan) {
-  const { clock, ids, keepAwake } = useServices();
+  const { clock, ids } = useServices();
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
   const [saveSession, { isError: hasSaveFailed }] =
@@ -29,16 +30,7 @@ export function useBreathingSession(plan) {
   );
   const timer = useSessionTimer(plan, saveProgress);
   const { status, elapsedMs } = timer;
-
-  useEffect(() => {
-    if (status !== 'running') {
-      return undefined;
-    }
-    keepAwake.activateKeepAwake(id);
-    return () => {
-      keepAwake.deactivateKeepAwake(id);
-    };
-  }, [id, keepAwake, status]);
+  useKeepAwake(status === 'running');
 
   // A failure is not reported on a pause, where the message would cover Get Help.
   useEffect(
