@@ -5,6 +5,9 @@ import {
   createRequiredTextSchema,
 } from './fieldSchemas';
 
+/** The local time of the reminder on the day before an appointment. */
+export const APPOINTMENT_REMINDER_TIME = '18:00';
+
 const MAX_LOCATION_LENGTH = 120;
 const MAX_QUESTION_LENGTH = 240;
 
