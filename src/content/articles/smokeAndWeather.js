@@ -47,13 +47,11 @@ If you struggle to breathe or talk, **call your local emergency number.**
     'You cannot keep your home cool or free of smoke.',
   ],
   relatedToolId: 'airQuality',
-  sourceIds: ['ALA9', 'AQI', 'LW3', 'CDC3', 'WSF'],
+  sourceIds: ['ALA9', 'EPA', 'LW3', 'CDC3', 'WSF'],
   statementsToVerify: [
-    'The AQI ranges (secondary source)',
-    'The activity advice for each AQI range (no source)',
+    'Stay indoors above 200 (EPA says to avoid outdoor activity above 200, and to stay in above 300)',
     'The tips for heat, nose breathing, layers and indoor exercise (secondary source)',
     'The wildfire smoke steps, and asking before wearing a respirator (secondary sources)',
-    'Symptoms can occur below an AQI of 101 (general knowledge)',
   ],
   reviewedOn: null,
 };
