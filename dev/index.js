@@ -1,4 +1,5 @@
 /** Entry point of the browser preview. It hands fakes to the same App that the phones run. */
+import axios from 'axios';
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
 import { createPreviewServices } from './createPreviewServices';
@@ -7,6 +8,9 @@ import { setFontScale } from './setFontScale';
 import { Workbench } from './Workbench';
 
 const WORKBENCH_MIN_WIDTH = 900;
+
+// Chromium's XMLHttpRequest logs an error for the User-Agent header that Open Food Facts requires.
+axios.defaults.adapter = 'fetch';
 
 async function startPreview() {
   const root = createRoot(document.getElementById('root'));

@@ -3,16 +3,19 @@ import { useServices } from '../context/ServicesContext';
 
 /** Holds the route that the launcher shortcut asks for until it is opened. */
 export function useRequestedRoute(onRequest) {
-  const { launcher } = useServices();
+  const { launcher, clock } = useServices();
   const [requestedRoute, setRequestedRoute] = useState(null);
 
   useEffect(
     () =>
       launcher.watchRescueShortcut(() => {
-        setRequestedRoute({ name: 'RescueBreathing' });
+        setRequestedRoute({
+          name: 'RescueBreathing',
+          params: { requestedAt: clock.getNow() },
+        });
         onRequest();
       }),
-    [launcher, onRequest],
+    [launcher, clock, onRequest],
   );
 
   return {

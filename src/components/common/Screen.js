@@ -14,13 +14,15 @@ import { ScreenHeader } from './ScreenHeader';
 
 /**
  * The frame of every screen without a picture banner: header, scrolling content, and a `footer`
- * that stays above the keyboard. At large text sizes the title and footer scroll with the content.
+ * that stays above the keyboard. At large text sizes the title scrolls with the content, and so
+ * does the footer unless `isFooterPinned`.
  * A new `scrollKey` remounts the content at its top. `background` is drawn behind everything.
  * Other props go to ScreenHeader.
  */
 export function Screen({
   title,
   footer,
+  isFooterPinned = false,
   scrollKey,
   background,
   children,
@@ -28,6 +30,7 @@ export function Screen({
 }) {
   const { colors, isLargeText } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const isFooterScrolling = isLargeText && !isFooterPinned;
   return (
     <View
       style={[
@@ -57,10 +60,10 @@ export function Screen({
               </AppText>
             )}
             {children}
-            {isLargeText && footer}
+            {isFooterScrolling && footer}
           </ContentColumn>
         </ScrollView>
-        {!isLargeText && footer && (
+        {!isFooterScrolling && footer && (
           <ContentColumn style={styles.footer}>{footer}</ContentColumn>
         )}
       </KeyboardAvoidingView>
