@@ -37,11 +37,13 @@ export const POLLUTANT_NAMES = new Map([
 /**
  * Each reason for having no current reading. `remedy` is 'retry', 'editLocation', 'allowLocation'
  * or null. `shortLabel` stands in for a reading on the Today chip and the My COPD tile.
+ * `staleTitle` replaces `title` above a cached reading.
  */
 export const AIR_PROBLEMS = {
   offline: {
     icon: 'wifi-off',
     title: 'Air quality unavailable',
+    staleTitle: 'No new reading',
     message:
       'You are offline. The app will check again when you are back online.',
     shortLabel: 'Offline',
@@ -50,7 +52,8 @@ export const AIR_PROBLEMS = {
   failed: {
     icon: 'cloud-alert',
     title: 'Air quality unavailable',
-    message: 'The app could not get a new reading. Try again in a few minutes.',
+    staleTitle: 'No new reading',
+    message: 'The app could not reach AirNow. Try again in a few minutes.',
     shortLabel: 'Unavailable',
     remedy: 'retry',
   },

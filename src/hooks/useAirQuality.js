@@ -4,6 +4,7 @@ import { isAirReadingFresh } from '../domain/airQuality';
 import { MINUTE_MS } from '../domain/dates';
 import {
   useGetLatestAirReadingQuery,
+  useLazyRefreshAirReadingQuery,
   useRefreshAirReadingQuery,
 } from '../store/airQualityApi';
 import { useGetProfileQuery } from '../store/profileApi';
@@ -24,7 +25,9 @@ export function useAirQuality() {
   const isOnline = useIsOnline();
   const isAppActive = useIsAppActive();
   const { data: profile } = useGetProfileQuery();
-  const { data: reading = null, isLoading } = useGetLatestAirReadingQuery();
+  const { data: latestReading = null, isLoading } =
+    useGetLatestAirReadingQuery();
+  const reading = profile?.zip || profile?.useLocation ? latestReading : null;
   const isFresh = useClockValue(
     now => reading !== null && isAirReadingFresh(reading, now),
   );
@@ -32,13 +35,13 @@ export function useAirQuality() {
     isFresh ? null : Math.floor(now / RETRY_INTERVAL_MS),
   );
   // isOnline and retryIndex are in the argument so that a change of either runs the query again.
-  const refreshQuery = useRefreshAirReadingQuery(
-    { profile, isOnline, retryIndex },
-    {
-      skip: !profile || isLoading || !isAppActive,
-      refetchOnMountOrArgChange: true,
-    },
-  );
+  const refreshArgument = { profile, isOnline, retryIndex };
+  const refreshQuery = useRefreshAirReadingQuery(refreshArgument, {
+    skip: !profile || isLoading || !isAppActive,
+    refetchOnMountOrArgChange: true,
+  });
+  // refetch() throws while the query is skipped, as it is behind a system permission prompt.
+  const [runRefresh] = useLazyRefreshAirReadingQuery();
 
   const result = refreshQuery.currentData;
   const problem =
@@ -57,6 +60,6 @@ export function useAirQuality() {
     isOtherLocation,
     isStale: !isFresh || isOtherLocation || problem !== null,
     isRefreshing: refreshQuery.isFetching || refreshQuery.isUninitialized,
-    refreshReading: refreshQuery.refetch,
+    refreshReading: () => runRefresh(refreshArgument),
   };
 }

@@ -13,15 +13,16 @@ export const { useGetLatestAirReadingQuery } = baseApi.injectEndpoints({
   }),
 });
 
-export const { useRefreshAirReadingQuery } = externalApi.injectEndpoints({
-  endpoints: build => ({
-    refreshAirReading: build.query({
-      query:
-        ({ profile }) =>
-        services =>
-          refreshAirReading(services, profile),
-      onQueryStarted: invalidateWhenSettled(['AirReading']),
-      keepUnusedDataFor: 0,
+export const { useRefreshAirReadingQuery, useLazyRefreshAirReadingQuery } =
+  externalApi.injectEndpoints({
+    endpoints: build => ({
+      refreshAirReading: build.query({
+        query:
+          ({ profile }) =>
+          services =>
+            refreshAirReading(services, profile),
+        onQueryStarted: invalidateWhenSettled(['AirReading']),
+        keepUnusedDataFor: 0,
+      }),
     }),
-  }),
-});
+  });

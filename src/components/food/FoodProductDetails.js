@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../config/layout';
+import { useAppTheme } from '../../context/ThemeContext';
+import { getLocalDate } from '../../domain/dates';
+import { useDeleteFoodProduct } from '../../hooks/useDeleteFoodProduct';
+import { useToday } from '../../hooks/useNow';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { formatDate } from '../../utils/formatDate';
+import { formatFoodName, listNutrientSections } from '../../utils/formatFood';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
+import { ListCard } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { ListRow } from '../common/ListRow';
+import { Notice } from '../common/Notice';
+import { Mascot } from '../illustrations/mascot/Mascot';
+import { NutrientCard } from './NutrientCard';
+
+const NAME_ONLY_MESSAGES = {
+  notFound:
+    'Open Food Facts does not list this food. Read the label on the package.',
+  failed:
+    'This food has not been looked up yet. The app tries again each time you open it online.',
+};
+
+function ProductHeading({ product }) {
+  const { isLargeText } = useAppTheme();
+  const savedDate = formatDate(getLocalDate(product.fetchedAt), useToday());
+  return (
+    <View style={styles.heading}>
+      <View style={styles.headingText}>
+        <AppText variant="heading" isHeading>
+          {formatFoodName(product)}
+        </AppText>
+        {Boolean(product.brand) && <AppText>{product.brand}</AppText>}
+        <AppText variant="secondary">{`Barcode ${product.barcode}`}</AppText>
+        <AppText variant="secondary">{`Saved ${savedDate}`}</AppText>
+      </View>
+      {!isLargeText && <Mascot pose="read" size={88} />}
+    </View>
+  );
+}
+
+function ProviderCredit({ barcode }) {
+  const openUrl = useOpenUrl();
+  return (
+    <ListCard>
+      <ListRow
+        role="link"
+        title="Data from Open Food Facts"
+        subtitle="Shared under the Open Database License (ODbL). It can have mistakes, so check the package."
+        trailing={<Icon name="open-in-new" />}
+        onPress={() =>
+          openUrl(`https://world.openfoodfacts.org/product/${barcode}`)
+        }
+      />
+    </ListCard>
+  );
+}
+
+/** A saved product: its nutrients and credit, or the reason why it has only a name. */
+export function FoodProductDetails({ product, onRetry }) {
+  const navigation = useNavigation();
+  const deleteProduct = useDeleteFoodProduct();
+  const { barcode, name, lookupStatus } = product;
+
+  async function handleDelete() {
+    if (await deleteProduct(product)) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <>
+      <ProductHeading product={product} />
+      {listNutrientSections(product).map(section => (
+        <NutrientCard key={section.title} {...section} />
+      ))}
+      {lookupStatus === 'found' ? (
+        <ProviderCredit barcode={barcode} />
+      ) : (
+        <Notice
+          title="You typed this name"
+          message={NAME_ONLY_MESSAGES[lookupStatus]}
+        >
+          {lookupStatus === 'failed' && (
+            <Button
+              label="Retry"
+              icon="refresh"
+              variant="surface"
+              onPress={onRetry}
+            />
+          )}
+        </Notice>
+      )}
+      <ButtonRow>
+        <Button
+          label="Edit name"
+          icon="pencil"
+          variant="tonal"
+          onPress={() =>
+            navigation.navigate('FoodNameForm', { barcode, name, lookupStatus })
+          }
+        />
+        <Button
+          label="Delete"
+          icon="trash-can-outline"
+          variant="dangerTonal"
+          onPress={handleDelete}
+        />
+      </ButtonRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
+  headingText: { flex: 1 },
+});

@@ -1,0 +1,141 @@
+import { AppText } from '../../components/common/AppText';
+import { Button } from '../../components/common/Button';
+import { EmptyState } from '../../components/common/EmptyState';
+import { ErrorState } from '../../components/common/ErrorState';
+import { MascotMessage } from '../../components/common/MascotMessage';
+import { Screen } from '../../components/common/Screen';
+import { Skeleton } from '../../components/common/Skeleton';
+import { FoodProductDetails } from '../../components/food/FoodProductDetails';
+import { describeNutrients } from '../../components/food/NutrientCard';
+import { ScanPrompt } from '../../components/food/ScanPrompt';
+import { MascotWithSign } from '../../components/illustrations/MascotWithSign';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { SAVE_FAILURE_MESSAGE } from '../../hooks/useRecordAction';
+import {
+  useGetFoodProductQuery,
+  useLookUpFoodProductQuery,
+} from '../../store/foodApi';
+import { formatFoodName, listNutrientSections } from '../../utils/formatFood';
+
+const TITLE = 'Food facts';
+const LOOKUP_PROBLEMS = {
+  notFound: {
+    icon: 'barcode-off',
+    title: 'Product not found',
+    message:
+      'Open Food Facts does not list this barcode. You can save it by name.',
+  },
+  offline: {
+    icon: 'wifi-off',
+    title: 'No connection',
+    message:
+      'This food is not saved yet. Try again when you are online, or save it by name.',
+  },
+  failed: {
+    icon: 'cloud-alert',
+    title: 'The lookup did not work',
+    message:
+      'The app could not reach Open Food Facts. Try again, or save this food by name.',
+  },
+};
+
+function describeProduct(product) {
+  return [
+    formatFoodName(product),
+    product.brand,
+    ...listNutrientSections(product).map(describeNutrients),
+  ]
+    .filter(Boolean)
+    .join('. ');
+}
+
+function FoodLookup({ barcode, navigation }) {
+  const productQuery = useGetFoodProductQuery(barcode);
+  const lookupQuery = useLookUpFoodProductQuery(barcode, {
+    refetchOnMountOrArgChange: true,
+  });
+  const product = productQuery.currentData;
+  const isSettled = !lookupQuery.isFetching && !productQuery.isFetching;
+  const problem = isSettled ? LOOKUP_PROBLEMS[lookupQuery.currentData] : null;
+  const handleRetry = () => lookupQuery.refetch();
+  useAnnouncement(product ? formatFoodName(product) : problem?.title);
+
+  function renderContent() {
+    if (product) {
+      return <FoodProductDetails product={product} onRetry={handleRetry} />;
+    }
+    if (lookupQuery.isError || productQuery.isError) {
+      return (
+        <ErrorState message={SAVE_FAILURE_MESSAGE} onRetry={handleRetry} />
+      );
+    }
+    if (!problem) {
+      return (
+        <>
+          <MascotMessage pose="read" message="Looking up this food." />
+          <Skeleton rowCount={4} />
+        </>
+      );
+    }
+    const isNotFound = lookupQuery.currentData === 'notFound';
+    return (
+      <EmptyState
+        picture={<MascotWithSign icon={problem.icon} />}
+        title={problem.title}
+        message={problem.message}
+      >
+        <AppText
+          variant="secondary"
+          align="center"
+        >{`Barcode ${barcode}`}</AppText>
+        {!isNotFound && (
+          <Button label="Retry" icon="refresh" onPress={handleRetry} />
+        )}
+        <Button
+          label="Type its name"
+          icon="pencil"
+          variant={isNotFound ? 'primary' : 'tonal'}
+          onPress={() =>
+            navigation.navigate('FoodNameForm', {
+              barcode,
+              lookupStatus: isNotFound ? 'notFound' : 'failed',
+            })
+          }
+        />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <Screen
+      title={TITLE}
+      listenText={
+        product
+          ? describeProduct(product)
+          : problem && `${problem.title}. ${problem.message}`
+      }
+      footer={
+        <Button
+          label="Scan another food"
+          icon="barcode-scan"
+          variant={product ? 'primary' : 'outlined'}
+          onPress={() => navigation.popTo('FoodScanner')}
+        />
+      }
+    >
+      {renderContent()}
+    </Screen>
+  );
+}
+
+/** Shows the product for `barcode`, from the cache or else from the provider. */
+export function FoodProductScreen({ navigation, route }) {
+  const barcode = route.params?.barcode;
+  return barcode ? (
+    <FoodLookup barcode={barcode} navigation={navigation} />
+  ) : (
+    <Screen title={TITLE}>
+      <ScanPrompt title="No food chosen" />
+    </Screen>
+  );
+}
