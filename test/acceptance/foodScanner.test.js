@@ -1,0 +1,259 @@
+import { screen } from '@testing-library/react-native';
+import { saveFoodName } from '../../src/database/foodProductRepository';
+import { createTestServices } from '../createTestServices';
+import {
+  advanceTimers,
+  enterText,
+  pressButton,
+  renderApp,
+  runAndSettle,
+} from '../renderApp';
+import { setProviderMode, setUpProviderServer } from '../setUpProviderServer';
+
+const SOUP_CODE = '034000470693';
+const SOUP_NAME = 'Chicken Noodle Soup';
+const providers = setUpProviderServer();
+
+function renderScanner(options) {
+  return renderApp({ route: 'FoodScanner', ...options });
+}
+
+/** Waits as long as aiming the camera takes, then reports the code in five frames. */
+async function scanCode({ camera }, type, value) {
+  await advanceTimers(2000);
+  await runAndSettle(() => {
+    for (let frameIndex = 0; frameIndex < 5; frameIndex += 1) {
+      camera.scanCode(type, value);
+    }
+  });
+  await advanceTimers(1000);
+}
+
+async function typeBarcode(text) {
+  await enterText('Barcode', text);
+  await pressButton('Look up');
+}
+
+async function saveName(name) {
+  await pressButton('Type its name');
+  await enterText('Food name', name);
+  await pressButton('Save');
+}
+
+function expectHeading(name) {
+  expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+}
+
+describe('lookup', () => {
+  test('acceptance 10: shows a scanned product from the cache while offline', async () => {
+    const services = await renderScanner();
+    await scanCode(services, 'upc-a', SOUP_CODE);
+    await pressButton('Scan another food');
+    await runAndSettle(() => services.network.setIsOnline(false));
+    await scanCode(services, 'ean-13', `0${SOUP_CODE}`);
+    expectHeading(SOUP_NAME);
+    expect(providers.requests).toHaveLength(1);
+    expect(
+      await services.database.getAllRows('SELECT * FROM foodProducts'),
+    ).toHaveLength(1);
+  });
+
+  test('sends one request and one haptic for a code in many frames', async () => {
+    const services = await renderScanner();
+    await scanCode(services, 'upc-a', SOUP_CODE);
+    expect(providers.requests).toHaveLength(1);
+    expect(services.haptics.patterns).toEqual(['success']);
+  });
+
+  test('ignores the same code directly after a return to the scanner', async () => {
+    const services = await renderScanner();
+    await scanCode(services, 'upc-a', SOUP_CODE);
+    await pressButton('Back');
+    await runAndSettle(() => services.camera.scanCode('upc-a', SOUP_CODE));
+    expectHeading('Food Scanner');
+  });
+
+  test('sends no request for a cached product while online', async () => {
+    await renderScanner({ scenario: 'typical' });
+    await typeBarcode('2000000000022');
+    expectHeading('Plain Greek Yogurt');
+    expect(providers.requests).toEqual([]);
+  });
+
+  test('shows sodium per serving and per 100 g for digits typed with spaces', async () => {
+    await renderScanner();
+    await typeBarcode('0 34000 47069 3');
+    expect(screen.getByText('882 mg')).toBeOnTheScreen();
+    expect(screen.getByText('360 mg')).toBeOnTheScreen();
+  });
+
+  test('requests the expansion of a UPC-E', async () => {
+    await scanCode(await renderScanner(), 'upc-e', '04963406');
+    expect(providers.requests[0].url).toContain('/0049000006346.json');
+  });
+
+  test('distinguishes an absent nutrient from a nutrient of 0', async () => {
+    await renderApp({
+      route: 'FoodProduct',
+      params: { barcode: '0049000006346' },
+    });
+    expect(screen.getByText('Not listed')).toBeOnTheScreen();
+    expect(screen.getByText('0 g')).toBeOnTheScreen();
+  });
+
+  test('rejects a wrong check digit without a request', async () => {
+    await renderScanner();
+    await typeBarcode('034000470694');
+    expect(screen.getByText(/do not match a barcode/)).toBeOnTheScreen();
+    expect(providers.requests).toEqual([]);
+  });
+
+  test('rejects a QR code without a request', async () => {
+    await scanCode(await renderScanner(), 'qr', SOUP_CODE);
+    expect(screen.getByText(/That is a QR code/)).toBeOnTheScreen();
+    expect(providers.requests).toEqual([]);
+  });
+
+  test('saves a typed name after "Product not found"', async () => {
+    await renderScanner();
+    await typeBarcode('2000000000046');
+    expectHeading('Product not found');
+    await saveName('Pickles');
+    expectHeading('Pickles');
+  });
+
+  test('loads the product on Retry after a failure', async () => {
+    const services = await renderScanner();
+    setProviderMode(services, 'error');
+    await typeBarcode(SOUP_CODE);
+    setProviderMode(services, 'normal');
+    await pressButton('Retry');
+    expectHeading(SOUP_NAME);
+  });
+
+  test('looks up a product that was named after a network failure', async () => {
+    const services = await renderScanner({ isOnline: false });
+    await scanCode(services, 'upc-a', SOUP_CODE);
+    await saveName('My soup');
+    await pressButton('Scan another food');
+    await runAndSettle(() => services.network.setIsOnline(true));
+    await scanCode(services, 'upc-a', SOUP_CODE);
+    expectHeading(SOUP_NAME);
+  });
+});
+
+describe('camera', () => {
+  test('stops, with its torch, when the screen loses focus', async () => {
+    const { camera } = await renderScanner();
+    await pressButton('Turn light on');
+    expect(camera.getViewProps()).toMatchObject({
+      isActive: true,
+      isTorchOn: true,
+    });
+    await typeBarcode(SOUP_CODE);
+    expect(camera.getViewProps()).toMatchObject({
+      isActive: false,
+      isTorchOn: false,
+    });
+  });
+
+  test('stops in the background', async () => {
+    const { appState, camera } = await renderScanner();
+    await runAndSettle(() => appState.setIsActive(false));
+    expect(camera.getViewProps().isActive).toBe(false);
+  });
+
+  test('starts only after the user asks for it and grants the permission', async () => {
+    const { camera } = await renderScanner({ cameraStatus: 'undetermined' });
+    expect(camera.getViewProps()).toBeNull();
+    await pressButton('Use the camera');
+    expect(camera.getViewProps().isActive).toBe(true);
+  });
+
+  test('starts on a return from the system settings with the permission', async () => {
+    const { appState, camera } = await renderScanner({
+      cameraStatus: 'denied',
+    });
+    await pressButton('Open settings');
+    camera.setPermissionStatus('granted');
+    await runAndSettle(() => appState.setIsActive(true));
+    expect(camera.getViewProps().isActive).toBe(true);
+  });
+
+  test('starts when the device list arrives late', async () => {
+    const { camera } = await renderScanner({ cameraStatus: 'noCamera' });
+    camera.setPermissionStatus('granted');
+    await runAndSettle(camera.emitDeviceChange);
+    expect(camera.getViewProps().isActive).toBe(true);
+  });
+
+  test.each(['denied', 'noCamera'])(
+    'with status %s leaves typed lookups available',
+    async cameraStatus => {
+      await renderScanner({ cameraStatus });
+      await typeBarcode(SOUP_CODE);
+      expectHeading(SOUP_NAME);
+    },
+  );
+});
+
+describe('history', () => {
+  function listProductNames() {
+    return screen
+      .queryAllByLabelText(/^Delete /)
+      .map(button => button.props.accessibilityLabel.replace('Delete ', ''));
+  }
+
+  test.each([
+    ['yogurt CLOVER', ['Plain Greek Yogurt']],
+    ['6346', ['Cola']],
+    ['%', []],
+  ])('filters by "%s"', async (searchText, expectedNames) => {
+    await renderApp({ route: 'FoodHistory', scenario: 'typical' });
+    await enterText('Search saved foods', searchText);
+    expect(listProductNames()).toEqual(expectedNames);
+  });
+
+  test('lists a rescanned product first', async () => {
+    await scanCode(
+      await renderScanner({ scenario: 'typical' }),
+      'upc-e',
+      '04963406',
+    );
+    await pressButton('Back');
+    await pressButton('All saved foods');
+    expect(listProductNames()[0]).toBe('Cola');
+  });
+
+  test('restores a deleted product on Undo', async () => {
+    await renderApp({ route: 'FoodHistory', scenario: 'typical' });
+    await pressButton('Delete Cola');
+    expect(listProductNames()).not.toContain('Cola');
+    await pressButton('Undo');
+    expect(listProductNames()).toContain('Cola');
+  });
+
+  test('does not request a product again when its own screen deletes it', async () => {
+    await renderScanner();
+    await typeBarcode(SOUP_CODE);
+    await pressButton('Delete');
+    expect(screen.queryByText(SOUP_NAME)).toBeNull();
+    expect(providers.requests).toHaveLength(1);
+  });
+
+  test('loads 15 products a page', async () => {
+    const services = await createTestServices();
+    for (let index = 0; index < 16; index += 1) {
+      const entry = {
+        barcode: String(10000000 + index),
+        name: `Food ${index}`,
+        lookupStatus: 'notFound',
+      };
+      await saveFoodName(services.database, entry, index);
+    }
+    await renderApp({ route: 'FoodHistory', services });
+    expect(listProductNames()).toHaveLength(15);
+    await pressButton('Show more');
+    expect(listProductNames()).toHaveLength(16);
+  });
+});
