@@ -2,7 +2,12 @@
 export const RECOVERY_GUIDANCE =
   'Pick the position that is easiest for you. Let your neck and shoulders go loose. Breathe out slowly through pursed lips.';
 
-export const RECOVERY_SOURCE_IDS = ['CC3'];
+/** The positions share one source, and are reviewed together. */
+export const RECOVERY_REFERENCES = {
+  reviewedOn: null,
+  sourceIds: ['CC3'],
+  statementsToVerify: [],
+};
 
 export const RECOVERY_POSITIONS = [
   {
@@ -47,8 +52,4 @@ export const RECOVERY_POSITIONS = [
     title: 'Lie on your back',
     steps: ['Raise your head on pillows.', 'Put a pillow under your knees.'],
   },
-].map(position => ({
-  ...position,
-  sourceIds: RECOVERY_SOURCE_IDS,
-  statementsToVerify: [],
-}));
+].map(position => ({ ...position, ...RECOVERY_REFERENCES }));

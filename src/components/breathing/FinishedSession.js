@@ -10,6 +10,7 @@ import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { Card } from '../common/Card';
 import { Notice } from '../common/Notice';
+import { RouteButton } from '../help/RouteButton';
 import { AnimatedMascot } from '../illustrations/mascot/AnimatedMascot';
 import { PlayerFrame } from './PlayerFrame';
 import { PlayerHelpButton } from './PlayerHelpButton';
@@ -38,9 +39,6 @@ export function FinishedSession({ plan, session, onRestart }) {
     technique: plan.technique.id,
   });
   const advice = plan.isRescue ? RESCUE_ADVICE : PRACTICE_ADVICE;
-  const canOpenPositions = navigation
-    .getState()
-    .routeNames.includes('RecoveryPositions');
   useSessionCue({
     cueId: useIsFocused() ? 'finish' : null,
     text: heading,
@@ -70,11 +68,10 @@ export function FinishedSession({ plan, session, onRestart }) {
       <Card>
         <AppText>{advice}</AppText>
         <PlayerHelpButton />
-        {plan.isRescue && canOpenPositions && (
-          <Button
+        {plan.isRescue && (
+          <RouteButton
             label="Recovery positions"
-            variant="tonal"
-            onPress={() => navigation.navigate('RecoveryPositions')}
+            routeName="RecoveryPositions"
           />
         )}
       </Card>

@@ -1,4 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import { RADIUS } from '../../config/layout';
+import { MovementFigure } from '../illustrations/figures/MovementFigure';
 import { Footprints } from './Footprints';
 import { PacerMascot } from './PacerMascot';
 import { PacerPetals } from './PacerPetals';
@@ -8,7 +10,18 @@ import { PLAYER_COLORS } from './playerColors';
 const PICTURE_SIZE_RATIO = 0.88;
 
 function PacerPicture({ size, position, motion, countsSteps }) {
-  const { kind, counts } = position.phase;
+  const { kind, counts, stage } = position.phase;
+  if (stage.movementId) {
+    return (
+      <View style={styles.figure}>
+        <MovementFigure
+          movementId={stage.movementId}
+          size={size}
+          motion={motion}
+        />
+      </View>
+    );
+  }
   return (
     <>
       <PacerPetals size={size} motion={motion} />
@@ -51,4 +64,8 @@ export function Pacer({ size, position, motion, countsSteps }) {
 
 const styles = StyleSheet.create({
   pacer: { alignItems: 'center', justifyContent: 'center' },
+  figure: {
+    borderRadius: RADIUS.pill,
+    backgroundColor: PLAYER_COLORS.figureBackground,
+  },
 });

@@ -6,6 +6,7 @@ import { usePlayerLayout } from '../../hooks/usePlayerLayout';
 import { formatSessionProgress } from '../../utils/formatBreathing';
 import { AppText } from '../common/AppText';
 import { Pacer } from './Pacer';
+import { PLAYER_COLORS } from './playerColors';
 
 const PAUSED_TEXT = {
   instruction: 'Paused',
@@ -17,6 +18,7 @@ export function PhaseGuide({ plan, position, elapsedMs, isRunning }) {
   const { isLargeText } = useAppTheme();
   const layout = usePlayerLayout();
   const motion = usePacerMotion({ position, elapsedMs, isRunning });
+  const { countsSteps } = plan.technique;
   const { instruction, detail } = isRunning ? position.phase : PAUSED_TEXT;
   const detailText = (
     <AppText
@@ -47,7 +49,7 @@ export function PhaseGuide({ plan, position, elapsedMs, isRunning }) {
           size={layout.pacerSize}
           position={position}
           motion={motion}
-          countsSteps={plan.technique.countsSteps}
+          countsSteps={countsSteps}
         />
         <AppText
           variant={layout.countVariant}
@@ -55,11 +57,19 @@ export function PhaseGuide({ plan, position, elapsedMs, isRunning }) {
           testID="player-count"
           style={layout.isCountBeside && styles.side}
         >
-          {position.countNumber}
+          {countsSteps && !layout.isCountBeside
+            ? `Step ${position.countNumber}`
+            : position.countNumber}
         </AppText>
       </View>
       {isLargeText && detailText}
-      <AppText align="center">{formatSessionProgress(plan, position)}</AppText>
+      <AppText
+        variant="bodyStrong"
+        color={PLAYER_COLORS.progressText}
+        align="center"
+      >
+        {formatSessionProgress(plan, position)}
+      </AppText>
     </View>
   );
 }

@@ -1,17 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import { ThemeScope } from '../../context/ThemeContext';
-import { Button } from '../common/Button';
+import { RouteButton } from '../help/RouteButton';
 
 /** The link to Get Help, in the light scheme so that it stands out on the dark player. */
 export function PlayerHelpButton({ label = 'Get help' }) {
-  const navigation = useNavigation();
   return (
     <ThemeScope colorScheme="light">
-      <Button
+      <RouteButton
+        routeName="GetHelp"
         label={label}
         icon="lifebuoy"
         variant="dangerTonal"
-        onPress={() => navigation.navigate('GetHelp')}
       />
     </ThemeScope>
   );

@@ -1,4 +1,5 @@
 import { createExhalePhase, createInhalePhase } from './phases';
+import { CHEST_PAIN_WARNING } from './warnings';
 
 export const CONTROLLED = {
   id: 'controlled',
@@ -18,6 +19,7 @@ export const CONTROLLED = {
   whenToStop: [
     'Stop if this makes it harder to breathe. Use pursed-lip breathing instead.',
     'Pause if you feel dizzy.',
+    CHEST_PAIN_WARNING,
   ],
   cycleUnit: 'breath',
   lengthUnit: 'minute',
@@ -31,9 +33,10 @@ export const CONTROLLED = {
       ],
     },
   ],
+  reviewedOn: null,
   sourceIds: ['ALUK', 'BCL', 'GOS', 'DB'],
   statementsToVerify: [
     'Belly breathing makes breathing harder for some people with COPD, who should switch to pursed lips (secondary source).',
-    'Pause if dizzy (unverified).',
+    'Pause if dizzy; chest pain is an emergency (unverified).',
   ],
 };

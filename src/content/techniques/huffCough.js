@@ -3,6 +3,7 @@ import {
   createInhalePhase,
   createRestPhase,
 } from './phases';
+import { CHEST_PAIN_WARNING } from './warnings';
 
 const REST_STAGE = {
   phases: [createRestPhase(15, 'Rest', 'Breathe gently, at your own pace')],
@@ -26,6 +27,7 @@ export const HUFF_COUGH = {
     'Huff more softly if you wheeze.',
     'Stop and get help if you cough up blood or feel dizzy.',
     'Ask your clinician first if you have had surgery, a broken rib or a collapsed lung.',
+    CHEST_PAIN_WARNING,
   ],
   cycleUnit: 'round',
   lengthUnit: 'round',
@@ -60,6 +62,7 @@ export const HUFF_COUGH = {
       ],
     },
   ],
+  reviewedOn: null,
   sourceIds: ['CC2', 'ESN', 'ACP', 'OUH'],
   statementsToVerify: [
     'A round is rest, 4 deep breaths, rest, 2 huffs, rest and a cough, with rests of 15 counts (secondary source).',

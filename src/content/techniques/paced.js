@@ -1,4 +1,5 @@
 import { createExhalePhase, createInhalePhase } from './phases';
+import { CHEST_PAIN_WARNING } from './warnings';
 
 export const PACED = {
   id: 'paced',
@@ -18,6 +19,7 @@ export const PACED = {
   whenToStop: [
     'Rest any time you need to.',
     'Stop if you feel sick, dizzy or in pain.',
+    CHEST_PAIN_WARNING,
   ],
   countsSteps: true,
   cycleUnit: 'breath',
@@ -38,10 +40,12 @@ export const PACED = {
       ],
     },
   ],
+  reviewedOn: null,
   sourceIds: ['MLML', 'LIN', 'ANT', 'LW2'],
   statementsToVerify: [
     'Breathe in for 2 steps and out for 4 (secondary source).',
     'On stairs, breathe in while still and climb on the breath out (secondary source).',
     'Never hold the breath during effort (secondary source).',
+    'Chest pain is an emergency (unverified).',
   ],
 };

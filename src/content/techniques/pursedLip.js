@@ -1,4 +1,5 @@
 import { createExhalePhase, createInhalePhase } from './phases';
+import { CHEST_PAIN_WARNING } from './warnings';
 
 export const PURSED_LIP = {
   id: 'pursedLip',
@@ -17,6 +18,7 @@ export const PURSED_LIP = {
   whenToStop: [
     'Pause if you feel dizzy.',
     'Get help if your breathing does not ease.',
+    CHEST_PAIN_WARNING,
   ],
   cycleUnit: 'breath',
   lengthUnit: 'minute',
@@ -30,11 +32,12 @@ export const PURSED_LIP = {
       ],
     },
   ],
+  reviewedOn: null,
   sourceIds: ['MLP1', 'ALA3'],
   statementsToVerify: [
     'Pursed lips slow breathing and keep the airways open longer (secondary source).',
     'Keep the shoulders loose, and practice when calm (unverified).',
-    'Pause if dizzy (unverified).',
+    'Pause if dizzy; chest pain is an emergency (unverified).',
     'A count lasts 0.8, 1 or 1.25 seconds in every technique; the sources give counts, not seconds.',
   ],
 };

@@ -1,4 +1,5 @@
 import { createRestPhase } from './phases';
+import { CHEST_PAIN_WARNING } from './warnings';
 
 const PREPARATION_COUNTS = 8;
 const BREATHS = {
@@ -40,6 +41,7 @@ export const SEATED_MOVEMENT = {
   whenToStop: [
     'Sit out any move that is hard for you.',
     'Stop if you feel sick, dizzy or in pain.',
+    CHEST_PAIN_WARNING,
   ],
   cycleUnit: 'move',
   lengthUnit: 'repetition',
@@ -109,6 +111,7 @@ export const SEATED_MOVEMENT = {
       ],
     ),
   ],
+  reviewedOn: null,
   sourceIds: ['HSE', 'NIH', 'MLML', 'LW2'],
   statementsToVerify: [
     'Shoulder rolls and neck turns suit people with COPD, who should stay able to talk (secondary source).',

@@ -1,7 +1,13 @@
 import { BreathingPlayerScreen } from '../../screens/breathe/BreathingPlayerScreen';
+import { RecoveryPositionsScreen } from '../../screens/breathe/RecoveryPositionsScreen';
 import { RescueBreathingScreen } from '../../screens/breathe/RescueBreathingScreen';
+import { TechniqueIntroScreen } from '../../screens/breathe/TechniqueIntroScreen';
 
-export const BREATHING_SCREENS = { BreathingPlayer: BreathingPlayerScreen };
+export const BREATHING_SCREENS = {
+  BreathingPlayer: BreathingPlayerScreen,
+  RecoveryPositions: RecoveryPositionsScreen,
+  TechniqueIntro: TechniqueIntroScreen,
+};
 export const BREATHING_RESCUE_SCREENS = {
   RescueBreathing: RescueBreathingScreen,
 };

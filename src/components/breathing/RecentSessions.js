@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useRecordAction } from '../../hooks/useRecordAction';
+import {
+  useDeleteBreathingSessionMutation,
+  useListRecentBreathingSessionsQuery,
+  useSaveBreathingSessionMutation,
+} from '../../store/breathingApi';
+import { Button } from '../common/Button';
+import { ListCard } from '../common/Card';
+import { EmptyState } from '../common/EmptyState';
+import { QueryView } from '../common/QueryView';
+import { RouteButton } from '../help/RouteButton';
+import { SessionRow } from './SessionRow';
+
+const PAGE_SIZE = 5;
+
+function NoSessions() {
+  return (
+    <EmptyState pose="inhale" message="Your sessions will show up here.">
+      <RouteButton
+        label="Try pursed-lip breathing"
+        routeName="TechniqueIntro"
+        params={{ techniqueId: 'pursedLip' }}
+      />
+    </EmptyState>
+  );
+}
+
+/** The newest sessions. The rows share one repeat-tap guard, so a double tap deletes only one. */
+export function RecentSessions() {
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  // The extra row shows whether older sessions exist.
+  const query = useListRecentBreathingSessionsQuery(visibleCount + 1);
+  const [deleteSession] = useDeleteBreathingSessionMutation();
+  const [saveSession] = useSaveBreathingSessionMutation();
+  const recordAction = useRecordAction();
+
+  function handleDelete(session) {
+    recordAction({
+      write: () => deleteSession(session.id).unwrap(),
+      message: 'Session deleted.',
+      undo: () => saveSession(session).unwrap(),
+    });
+  }
+
+  function renderSessions(sessions) {
+    if (sessions.length === 0) {
+      return <NoSessions />;
+    }
+    return (
+      <>
+        <ListCard>
+          {sessions.slice(0, visibleCount).map(session => (
+            <SessionRow
+              key={session.id}
+              session={session}
+              onDelete={() => handleDelete(session)}
+            />
+          ))}
+        </ListCard>
+        {sessions.length > visibleCount && (
+          <Button
+            label="Show older"
+            icon="history"
+            variant="outlined"
+            onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+          />
+        )}
+      </>
+    );
+  }
+
+  return <QueryView query={query}>{renderSessions}</QueryView>;
+}
