@@ -28,10 +28,14 @@ export function OtherAppointments({ appointmentId, today }) {
           .map(appointment => (
             <ListRow
               key={appointment.id}
-              icon="stethoscope"
+              icon="star"
               tone="violet"
               title={appointment.clinicianName}
-              subtitle={formatAppointmentStart(appointment, today, is24HourClock)}
+              subtitle={formatAppointmentStart(
+                appointment,
+                today,
+                is24HourClock,
+              )}
               onPress={() =>
                 navigation.setParams({ appointmentId: appointment.id })
               }
@@ -45,7 +49,9 @@ export function OtherAppointments({ appointmentId, today }) {
         <ListRow
           icon="calendar-month"
           title="See all on the calendar"
-          onPress={() => navigation.navigate('HealthCalendar', undefined, { pop: true })}
+          onPress={() =>
+            navigation.navigate('HealthCalendar', undefined, { pop: true })
+          }
         />
       </ListCard>
     </>

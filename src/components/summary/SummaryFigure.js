@@ -2,9 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../config/layout';
 import { NONE_RECORDED } from '../../content/summary';
 import { useAppTheme } from '../../context/ThemeContext';
-import { formatShortDate } from '../../utils/formatDate';
 import { layoutFigure } from '../../utils/summary/layoutFigure';
-import { AppText } from '../common/AppText';
+import { DateAxis } from '../charts/DateAxis';
 import { ListCard } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { FigurePlot } from './FigurePlot';
@@ -48,12 +47,7 @@ export function SummaryFigure({ summary }) {
               <>
                 <FigurePlot panel={panel} width={width} dayWidth={dayWidth} />
                 <View aria-hidden style={[styles.dateAxis, { width }]}>
-                  <AppText variant="axis">
-                    {formatShortDate(summary.range.startDate)}
-                  </AppText>
-                  <AppText variant="axis">
-                    {formatShortDate(summary.range.endDate)}
-                  </AppText>
+                  <DateAxis range={summary.range} />
                 </View>
               </>
             )}
@@ -64,10 +58,4 @@ export function SummaryFigure({ summary }) {
   );
 }
 
-const styles = StyleSheet.create({
-  dateAxis: {
-    alignSelf: 'flex-end',
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-  },
-});
+const styles = StyleSheet.create({ dateAxis: { alignSelf: 'flex-end' } });
