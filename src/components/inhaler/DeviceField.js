@@ -4,12 +4,17 @@ import {
   MULTI_DOSE_TYPE,
 } from '../../content/inhalers';
 import { ChoiceGroup } from '../forms/ChoiceGroup';
+import { InhalerPortrait } from '../illustrations/inhalers/InhalerPortrait';
 
 // Its steps defer to the leaflet, so it suits any powder inhaler until the user names one.
 const DEFAULT_MULTI_DOSE_ID = 'otherMultiDose';
 
 function createOption({ id, title }) {
-  return { value: id, label: title, icon: 'inhaler' };
+  return {
+    value: id,
+    label: title,
+    leading: <InhalerPortrait deviceId={id} size={52} />,
+  };
 }
 
 /** Chooses an inhaler by picture. `value` is a device id or null. */

@@ -55,7 +55,7 @@ export const SAFETY_TOPIC = {
     'If your medicine has a steroid, rinse and spit after each dose. This lowers the risk of thrush, a mouth infection.',
     'Not sure if it has a steroid? Ask your pharmacist.',
     'A daily inhaler does not treat sudden shortness of breath.',
-    'Get help right away if it is hard to breathe just after a dose, or if your face or throat swells.',
+    'Get help right away if your breathing suddenly gets worse just after a dose, or if your face or throat swells.',
     'Get help right away for eye pain, halos around lights, or trouble passing urine.',
   ],
   sourceIds: ['CLA', 'FLEX', 'CC1', 'MAYO2', 'ACL'],
