@@ -1,6 +1,6 @@
 import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 import { COLOR_SCHEMES } from './colors';
-import { createTypography, isLargeTypography } from './typography';
+import { createTypography, getTextDensity } from './typography';
 
 const PAPER_THEMES = { light: MD3LightTheme, dark: MD3DarkTheme };
 
@@ -23,6 +23,6 @@ export function createTheme({
     textScale,
     windowWidth,
     isReducedMotion,
-    isLargeText: isLargeTypography(typography, windowWidth),
+    ...getTextDensity(typography, windowWidth),
   };
 }

@@ -36,7 +36,8 @@ const TAB_ROW_WIDTH_EM = 25;
 const CARD_INSET = 72;
 const CONTROL_INSET = 96;
 const CHARACTER_WIDTH_EM = { [regular]: 0.52, [bold]: 0.56, [serif]: 0.57 };
-const LARGE_TEXT_WIDTH_RATIO = 0.063;
+const COMPACT_WIDTH_EM = 20;
+const LARGE_TEXT_WIDTH_EM = 16;
 
 /** Returns each text style at `scale`, capped by `windowWidth`. */
 export function createTypography(scale, windowWidth) {
@@ -55,12 +56,14 @@ export function createTypography(scale, windowWidth) {
   );
 }
 
-/** Returns true when rows and grids must become one column. */
-export function isLargeTypography(typography, windowWidth) {
-  return (
-    typography.body.fontSize / Math.min(windowWidth, MAX_CONTENT_WIDTH) >
-    LARGE_TEXT_WIDTH_RATIO
-  );
+/** `isCompact`: a row has no room for extras. `isLargeText`: rows and grids must become one column. */
+export function getTextDensity(typography, windowWidth) {
+  const widthEm =
+    Math.min(windowWidth, MAX_CONTENT_WIDTH) / typography.body.fontSize;
+  return {
+    isCompact: widthEm < COMPACT_WIDTH_EM,
+    isLargeText: widthEm < LARGE_TEXT_WIDTH_EM,
+  };
 }
 
 /** Reduces `textStyle` until the longest word of `text` fits on one line inside a control. */

@@ -36,3 +36,11 @@ export const MEDICATION_TYPE_DETAILS = {
     supplyUnit: 'dose',
   },
 };
+
+export const SUPPLY_UNIT_LABELS = {
+  puff: 'Puffs',
+  tablet: 'Tablets',
+  vial: 'Vials',
+  capsule: 'Capsules',
+  dose: 'Doses',
+};

@@ -28,3 +28,11 @@ export function sortBy(items, getKey) {
     )
     .map(({ item }) => item);
 }
+
+export function replaceItem(items, targetIndex, newItem) {
+  return items.map((item, index) => (index === targetIndex ? newItem : item));
+}
+
+export function removeItem(items, targetIndex) {
+  return items.filter((_, index) => index !== targetIndex);
+}

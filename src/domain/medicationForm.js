@@ -13,7 +13,7 @@ export const MAX_TIME_COUNT = 12;
 export const MAX_STEP_COUNT = 20;
 export const BLANK_COURSE_STEP = { doseText: '', dayCount: '' };
 
-export const courseStepSchema = v.object({
+const courseStepSchema = v.object({
   doseText: createRequiredTextSchema('Enter the dose of each step.'),
   dayCount: createNumberSchema({
     min: 1,

@@ -30,6 +30,12 @@ export function isMedicationCurrent(medication, localDate) {
   return getMedicationState(medication, localDate) === 'current';
 }
 
+export function isMedicationPast(medication, localDate) {
+  return ['archived', 'finished'].includes(
+    getMedicationState(medication, localDate),
+  );
+}
+
 /** Returns the dose text of a date. Outside a stepped course it is that of the nearest step. */
 export function getDoseText({ doseText, startDate, courseSteps }, localDate) {
   if (courseSteps.length === 0) {

@@ -14,7 +14,7 @@ export const SAVE_FAILURE_MESSAGE =
  * tap, confirms with a haptic and `message`, offers `undo(result)`, and reports a failure.
  * `write` and `undo` return promises that reject on failure. It resolves to true after a write.
  */
-export function useRecordAction() {
+export function useRecordAction(repeatIntervalMs = REPEAT_TAP_INTERVAL_MS) {
   const { clock } = useServices();
   const showSnackbar = useSnackbar();
   const triggerHaptic = useHaptics();
@@ -29,7 +29,7 @@ export function useRecordAction() {
     const tappedAt = clock.getNow();
     if (
       lastTap.current.isPending ||
-      Math.abs(tappedAt - lastTap.current.tappedAt) < REPEAT_TAP_INTERVAL_MS
+      Math.abs(tappedAt - lastTap.current.tappedAt) < repeatIntervalMs
     ) {
       return false;
     }

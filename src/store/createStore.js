@@ -1,6 +1,7 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { baseApi } from './baseApi';
 import { externalApi } from './externalApi';
+import { createReminderListener } from './reminderListener';
 
 export function createStore(services) {
   return configureStore({
@@ -14,7 +15,11 @@ export function createStore(services) {
         // The state holds only RTK Query caches, and these checks scan all of it on each action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(baseApi.middleware, externalApi.middleware),
+      }).concat(
+        baseApi.middleware,
+        externalApi.middleware,
+        createReminderListener(),
+      ),
     // The default waits for an animation frame before each render.
     enhancers: getDefaultEnhancers =>
       getDefaultEnhancers({ autoBatch: { type: 'tick' } }),

@@ -41,10 +41,10 @@ export const {
       query: request => services => recordDoses(services, request),
       invalidatesTags: ['Dose', 'Medication'],
     }),
-    // A notification button can also have changed doses and supplies while the app was away.
+    // This runs on resume, when a notification button or a system setting may have changed data.
     syncDoseEvents: build.mutation({
       query: () => syncDoseEvents,
-      invalidatesTags: ['Dose', 'Medication', 'TimeZone'],
+      invalidatesTags: ['Dose', 'Medication', 'Permission', 'TimeZone'],
     }),
     getTimeZoneState: build.query({
       query: () => services => getTimeZoneState(services.database),
