@@ -2,8 +2,8 @@ import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from '../components/app/ErrorBoundary';
 import { Splash } from '../components/app/Splash';
+import { SystemEvents } from '../components/app/SystemEvents';
 import { useAppTheme } from '../context/ThemeContext';
-import { useRequestedRoute } from '../hooks/useRequestedRoute';
 import { useGetPreferencesQuery } from '../store/preferencesApi';
 import { useGetProfileQuery } from '../store/profileApi';
 import { RootNavigator } from './RootNavigator';
@@ -17,18 +17,22 @@ export function AppNavigation({ initialRoute }) {
     Boolean(initialRoute),
   );
   const finishSplash = useCallback(() => setIsSplashFinished(true), []);
-  const { requestedRoute, clearRequestedRoute } =
-    useRequestedRoute(finishSplash);
+  const [requestedRoute, setRequestedRoute] = useState(initialRoute);
+  const clearRequestedRoute = useCallback(() => setRequestedRoute(null), []);
+  const handleRouteRequest = useCallback(route => {
+    setRequestedRoute(route);
+    setIsSplashFinished(true);
+  }, []);
   const isLoaded = !profileQuery.isLoading && !preferencesQuery.isLoading;
 
-  function renderNavigator(mode, props) {
+  function renderNavigator(mode, failure) {
     return (
       <RootNavigator
         key={mode}
         mode={mode}
         requestedRoute={requestedRoute}
         onRouteOpened={clearRequestedRoute}
-        {...props}
+        failure={failure}
       />
     );
   }
@@ -40,25 +44,26 @@ export function AppNavigation({ initialRoute }) {
           ? 'newerDatabase'
           : 'database';
       return renderNavigator('recovery', {
-        failure: { kind, onRetry: () => profileQuery.refetch() },
+        kind,
+        onRetry: () => profileQuery.refetch(),
       });
     }
-    return profileQuery.data
-      ? renderNavigator('main', { initialRoute })
-      : renderNavigator('onboarding');
+    return renderNavigator(profileQuery.data ? 'main' : 'onboarding');
   }
 
   return (
     <>
+      <SystemEvents
+        isOnboarded={Boolean(profileQuery.data)}
+        onRouteRequest={handleRouteRequest}
+      />
       <View
         aria-hidden={!isSplashFinished}
         style={[styles.content, { backgroundColor: colors.background }]}
       >
         <ErrorBoundary
           renderFallback={onRetry =>
-            renderNavigator('recovery', {
-              failure: { kind: 'render', onRetry },
-            })
+            renderNavigator('recovery', { kind: 'render', onRetry })
           }
         >
           {isLoaded && renderContent()}

@@ -41,7 +41,6 @@ function createInitialState(initialRoute) {
 export function RootNavigator({
   mode,
   failure,
-  initialRoute,
   requestedRoute,
   onRouteOpened,
 }) {
@@ -71,7 +70,11 @@ export function RootNavigator({
     <NavigationContainer
       ref={navigationRef}
       theme={navigationTheme}
-      initialState={initialRoute && createInitialState(initialRoute)}
+      initialState={
+        requestedRoute && mode === 'main'
+          ? createInitialState(requestedRoute)
+          : undefined
+      }
       onReady={() => setIsReady(true)}
     >
       <Stack.Navigator

@@ -91,6 +91,13 @@ function clickButton(page, name) {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
+/** Sets a DateField to 'YYYY-MM-DD' or a TimeField to 'HH:mm'. */
+async function pickValue(page, label, value) {
+  await clickButton(page, new RegExp(`^${label}, `));
+  await page.getByLabel('Or type it').fill(value);
+  await clickButton(page, 'Done');
+}
+
 module.exports = {
   applyVariant,
   clickButton,
@@ -98,5 +105,6 @@ module.exports = {
   CONTEXT_OPTIONS,
   openPreview,
   openState,
+  pickValue,
   waitUntilSettled,
 };

@@ -24,6 +24,7 @@ export function Screen({
   footer,
   isFooterPinned = false,
   scrollKey,
+  scrollViewRef,
   background,
   children,
   ...headerProps
@@ -50,6 +51,7 @@ export function Screen({
         </ContentColumn>
         <ScrollView
           key={scrollKey}
+          ref={scrollViewRef}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scrollContent}
         >

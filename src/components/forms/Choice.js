@@ -21,6 +21,7 @@ export function Choice({
   role,
   isSelected,
   onPress,
+  style,
 }) {
   const { colors, isLargeText } = useAppTheme();
   const contentColor = isSelected ? colors.onPrimary : colors.text;
@@ -38,6 +39,7 @@ export function Choice({
         layout === 'row' && styles.rowChoice,
         layout === 'chips' && styles.chip,
         isLargeText && styles.wrapped,
+        style,
         {
           backgroundColor: isSelected ? colors.primary : colors.surface,
           borderColor: isSelected ? colors.primary : colors.outline,
@@ -94,7 +96,6 @@ const styles = StyleSheet.create({
   },
   rowChoice: {
     flexGrow: 1,
-    minWidth: '28%',
     justifyContent: 'center',
     columnGap: SPACING.xs,
     paddingHorizontal: SPACING.sm,

@@ -54,6 +54,10 @@ export function ChoiceGroup({
             key={String(optionValue)}
             {...option}
             layout={effectiveLayout}
+            style={
+              effectiveLayout === 'row' &&
+              (options.length % 2 === 0 ? styles.halfWidth : styles.thirdWidth)
+            }
             role={isMultiple ? 'checkbox' : 'radio'}
             isSelected={isSelected(optionValue)}
             onPress={() => handlePress(optionValue)}
@@ -66,5 +70,7 @@ export function ChoiceGroup({
 
 const styles = StyleSheet.create({
   group: { gap: SPACING.sm },
+  halfWidth: { minWidth: '47%' },
+  thirdWidth: { minWidth: '28%' },
   row: { flexDirection: 'row', flexWrap: 'wrap' },
 });

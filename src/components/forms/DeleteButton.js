@@ -5,10 +5,16 @@ import { ConfirmDialog } from '../common/ConfirmDialog';
 import { CloseFormContext } from './FormScreen';
 
 /**
- * Deletes the record that the enclosing FormScreen edits, after asking, and closes the form.
+ * Deletes a record after asking, then calls `onDeleted` or closes the enclosing FormScreen.
  * `recordName` is a lowercase noun; `onDelete` and the optional `onUndo` return promises.
  */
-export function DeleteButton({ recordName, onDelete, onUndo }) {
+export function DeleteButton({
+  recordName,
+  message,
+  onDelete,
+  onUndo,
+  onDeleted,
+}) {
   const closeForm = useContext(CloseFormContext);
   const recordAction = useRecordAction();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -22,7 +28,7 @@ export function DeleteButton({ recordName, onDelete, onUndo }) {
         undo: onUndo,
       })
     ) {
-      closeForm();
+      (onDeleted ?? closeForm)();
     }
   }
 
@@ -37,6 +43,7 @@ export function DeleteButton({ recordName, onDelete, onUndo }) {
       {isConfirming && (
         <ConfirmDialog
           title={`Delete this ${recordName}?`}
+          message={message}
           confirmLabel="Delete"
           onConfirm={handleConfirm}
           onCancel={() => setIsConfirming(false)}

@@ -3,7 +3,11 @@ import { BreatheScreen } from '../../screens/breathe/BreatheScreen';
 import { LearnScreen } from '../../screens/learn/LearnScreen';
 import { MedicationsScreen } from '../../screens/medications/MedicationsScreen';
 import { MyCopdScreen } from '../../screens/myCopd/MyCopdScreen';
-import { OnboardingScreen } from '../../screens/onboarding/OnboardingScreen';
+import { OnboardingLocationScreen } from '../../screens/onboarding/OnboardingLocationScreen';
+import { OnboardingNameScreen } from '../../screens/onboarding/OnboardingNameScreen';
+import { OnboardingRemindersScreen } from '../../screens/onboarding/OnboardingRemindersScreen';
+import { WelcomeScreen } from '../../screens/onboarding/WelcomeScreen';
+import { RestoreBackupScreen } from '../../screens/settings/RestoreBackupScreen';
 import { TodayScreen } from '../../screens/today/TodayScreen';
 import { APPOINTMENT_SCREENS } from './appointments';
 import { BREATHING_RESCUE_SCREENS, BREATHING_SCREENS } from './breathing';
@@ -11,6 +15,8 @@ import { CHECK_IN_RESCUE_SCREENS, CHECK_IN_SCREENS } from './checkIns';
 import { INHALER_SCREENS } from './inhalers';
 import { LEARN_SCREENS } from './learn';
 import { LOOKUP_SCREENS } from './lookups';
+import { MEDICATION_SCREENS } from './medications';
+import { SETTINGS_SCREENS } from './settings';
 import { TRACKER_SCREENS } from './trackers';
 
 export const TAB_SCREENS = {
@@ -28,7 +34,11 @@ export const RESCUE_SCREENS = {
 };
 
 export const ONBOARDING_SCREENS = {
-  Onboarding: OnboardingScreen,
+  Welcome: WelcomeScreen,
+  OnboardingName: OnboardingNameScreen,
+  OnboardingLocation: OnboardingLocationScreen,
+  OnboardingReminders: OnboardingRemindersScreen,
+  RestoreBackup: RestoreBackupScreen,
   ...RESCUE_SCREENS,
 };
 
@@ -40,5 +50,7 @@ export const MAIN_SCREENS = {
   ...INHALER_SCREENS,
   ...LEARN_SCREENS,
   ...LOOKUP_SCREENS,
+  ...MEDICATION_SCREENS,
+  ...SETTINGS_SCREENS,
   ...TRACKER_SCREENS,
 };

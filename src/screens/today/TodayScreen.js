@@ -1,12 +1,47 @@
-import { Banner } from '../../components/common/Banner';
+import { AirQualityChip } from '../../components/airQuality/AirQualityChip';
+import { BaselineChangeCard } from '../../components/baseline/BaselineChangeCard';
+import { CheckInCard } from '../../components/checkIn/CheckInCard';
 import { BannerScreen } from '../../components/common/BannerScreen';
+import { Button } from '../../components/common/Button';
+import { Tip } from '../../components/common/Tip';
+import { TodayClinicianReminder } from '../../components/help/TodayClinicianReminder';
+import { SmokeFreeCard } from '../../components/quit/SmokeFreeCard';
+import { TodayReminderNotice } from '../../components/reminders/MedicationReminderNotice';
+import { RescueButton } from '../../components/today/RescueButton';
+import { RescueMedications } from '../../components/today/RescueMedications';
+import { SupplyAlerts } from '../../components/today/SupplyAlerts';
+import { TimeZoneNotice } from '../../components/today/TimeZoneNotice';
+import { TodayBanner } from '../../components/today/TodayBanner';
+import { TodayDoses } from '../../components/today/TodayDoses';
+import { QuickLogLinks } from '../../components/trackers/QuickLogLinks';
+import { useAppTheme } from '../../context/ThemeContext';
 
-export function TodayScreen() {
+export function TodayScreen({ navigation }) {
+  const { isLargeText } = useAppTheme();
   return (
-    <BannerScreen
-      banner={
-        <Banner title="Today" subtitle="Your COPD companion" pose="wave" />
-      }
-    />
+    <BannerScreen banner={<TodayBanner />}>
+      <RescueButton />
+      <Button
+        label="Get help"
+        icon="lifebuoy"
+        variant="dangerTonal"
+        onPress={() => navigation.navigate('GetHelp')}
+      />
+      <TodayClinicianReminder />
+      <CheckInCard />
+      <BaselineChangeCard />
+      <TimeZoneNotice />
+      <TodayReminderNotice />
+      <TodayDoses />
+      <RescueMedications />
+      <SupplyAlerts />
+      <SmokeFreeCard />
+      <QuickLogLinks />
+      {isLargeText && <AirQualityChip />}
+      <Tip
+        id="today"
+        message="Want larger text? Tap the gear at the top to open Settings."
+      />
+    </BannerScreen>
   );
 }

@@ -1,0 +1,106 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../config/layout';
+import { useServices } from '../../context/ServicesContext';
+import {
+  getDoseStatus,
+  isDoseOpen,
+  isDoseRecorded,
+} from '../../domain/doseStatus';
+import { formatDoseStatus } from '../../utils/formatDose';
+import { formatCourseDay } from '../../utils/formatMedication';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { ButtonRow } from '../common/ButtonRow';
+import { ListRow } from '../common/ListRow';
+import { MedicationBadge } from '../medications/MedicationBadge';
+import { DoseStatusLabel } from './DoseStatusLabel';
+import { LastTakenText } from './LastTakenText';
+
+/** One dose and its buttons. When it `isAlone` at its time, it also shows `timeText`. */
+export function DoseItem({
+  dose,
+  medication,
+  timeText,
+  isAlone,
+  now,
+  actions,
+}) {
+  const { clock } = useServices();
+  const status = getDoseStatus(dose, now);
+  const isRecorded = isDoseRecorded(dose);
+  const details = [
+    dose.doseText,
+    isAlone && isRecorded && timeText,
+    formatCourseDay(medication, dose.localDate),
+  ];
+  const getLabelProps = label => ({
+    label,
+    accessibilityLabel: `${label}, ${dose.medicationName}, ${timeText}`,
+  });
+
+  return (
+    <View style={styles.item}>
+      <ListRow
+        leading={<MedicationBadge type={medication.type} />}
+        title={dose.medicationName}
+        subtitle={details.filter(Boolean).join(', ')}
+        trailing={
+          isRecorded ? (
+            <Button
+              {...getLabelProps('Undo')}
+              variant="text"
+              onPress={() => actions.undoDose(dose)}
+              style={styles.undo}
+            />
+          ) : (
+            isAlone && (
+              <AppText variant="bodyStrong" align="right" style={styles.time}>
+                {timeText}
+              </AppText>
+            )
+          )
+        }
+        style={styles.summary}
+      >
+        {status !== 'upcoming' && (isAlone || status !== 'due') && (
+          <DoseStatusLabel
+            status={status}
+            text={formatDoseStatus(dose, now, clock.getIs24HourClock())}
+          />
+        )}
+      </ListRow>
+      {isDoseOpen(dose, now) && (
+        <ButtonRow weights={[3, 1]}>
+          <Button
+            {...getLabelProps('Taken')}
+            icon="check"
+            variant={isAlone && status === 'due' ? 'primary' : 'outlined'}
+            onPress={() => actions.markDoses([dose], 'taken')}
+          />
+          <Button
+            {...getLabelProps('Skip')}
+            variant="tonal"
+            onPress={() => actions.markDoses([dose], 'skipped')}
+          />
+        </ButtonRow>
+      )}
+      {status === 'missed' && dose.isInTimeZoneGap && (
+        <LastTakenText medicationId={dose.medicationId} />
+      )}
+      {status === 'missed' && (
+        <Button
+          {...getLabelProps('I took it')}
+          variant="tonal"
+          onPress={() => actions.recordLateDoses([dose])}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { gap: SPACING.md, padding: SPACING.lg },
+  summary: { padding: 0 },
+  time: { flexShrink: 1 },
+  undo: { paddingHorizontal: SPACING.sm, marginRight: -SPACING.xs },
+});

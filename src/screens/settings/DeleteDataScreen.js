@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { Button } from '../../components/common/Button';
+import { ListCard } from '../../components/common/Card';
+import { ListRow } from '../../components/common/ListRow';
+import { Notice } from '../../components/common/Notice';
+import { Screen } from '../../components/common/Screen';
+import { TextField } from '../../components/forms/TextField';
+import { useSnackbar } from '../../context/SnackbarContext';
+import { deleteAndRestart } from '../../store/dataManagement';
+
+const CONFIRMATION_WORD = 'DELETE';
+const WARNING =
+  'This erases your medications, entries, action plan and settings from this phone, and stops all reminders. Copies that you shared are not erased.';
+
+export function DeleteDataScreen({ navigation }) {
+  const dispatch = useDispatch();
+  const showSnackbar = useSnackbar();
+  const [typedText, setTypedText] = useState('');
+  const [isDeleting, setIsDeleting] = useState(false);
+  const typedWord = typedText.trim();
+
+  async function handleDelete() {
+    setIsDeleting(true);
+    try {
+      await dispatch(deleteAndRestart());
+      showSnackbar({ message: 'All your data was deleted.' });
+    } catch {
+      showSnackbar({
+        message: 'Not everything could be deleted. Please try again.',
+      });
+    }
+  }
+
+  return (
+    <Screen
+      title="Delete all data"
+      listenText={`This cannot be undone. ${WARNING}`}
+      footer={
+        <Button
+          label="Delete everything"
+          variant="danger"
+          isDisabled={isDeleting || typedWord !== CONFIRMATION_WORD}
+          onPress={handleDelete}
+        />
+      }
+    >
+      <Notice tone="red" title="This cannot be undone" message={WARNING} />
+      <ListCard>
+        <ListRow
+          icon="content-save-outline"
+          title="Save a backup first"
+          subtitle="In case you want your records again"
+          onPress={() => navigation.navigate('SaveBackup')}
+        />
+      </ListCard>
+      <TextField
+        label={`Type ${CONFIRMATION_WORD} to confirm`}
+        value={typedText}
+        onChange={setTypedText}
+        error={
+          CONFIRMATION_WORD.startsWith(typedWord)
+            ? undefined
+            : `Type ${CONFIRMATION_WORD} in capital letters.`
+        }
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+    </Screen>
+  );
+}

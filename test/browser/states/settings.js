@@ -1,0 +1,83 @@
+const { readFileSync } = require('node:fs');
+const { clickButton } = require('../preview');
+
+const FRESH_INSTALL = { scenario: null, screen: 'Welcome' };
+
+function pressButtons(...names) {
+  return async page => {
+    for (const name of names) {
+      await clickButton(page, name);
+    }
+  };
+}
+
+async function chooseFile(page, buffer) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    clickButton(page, 'Choose a file'),
+  ]);
+  await fileChooser.setFiles({
+    name: 'backup.json',
+    mimeType: 'application/json',
+    buffer,
+  });
+  await page.getByText(/^(Backup for|Nothing was changed)/).waitFor();
+}
+
+module.exports = [
+  { name: 'onboarding-1-welcome', query: FRESH_INSTALL },
+  {
+    name: 'onboarding-2-name',
+    query: FRESH_INSTALL,
+    prepare: pressButtons('I understand'),
+  },
+  {
+    name: 'onboarding-3-location',
+    query: { ...FRESH_INSTALL, location: 'denied' },
+    prepare: pressButtons('I understand', 'Continue', 'Use my location'),
+  },
+  {
+    name: 'onboarding-4-reminders',
+    query: FRESH_INSTALL,
+    prepare: pressButtons('I understand', 'Continue', 'Use my location'),
+  },
+  {
+    name: 'recovery-database',
+    query: { storage: 'unreadable', screen: 'Today' },
+  },
+  {
+    name: 'settings-main',
+    query: { screen: 'Settings' },
+    prepare: page =>
+      page.getByRole('switch', { name: 'Daily check-in reminder' }).click(),
+  },
+  { name: 'settings-name', query: { screen: 'NameForm' } },
+  { name: 'settings-about', query: { screen: 'About' } },
+  { name: 'settings-sources', query: { screen: 'Sources' } },
+  {
+    name: 'settings-delete',
+    query: { screen: 'DeleteData' },
+    prepare: page => page.getByRole('textbox').fill('delete'),
+  },
+  { name: 'settings-backup', query: { screen: 'SaveBackup' } },
+  {
+    name: 'settings-backup-shared',
+    query: { screen: 'SaveBackup' },
+    prepare: pressButtons('Save backup file'),
+  },
+  { name: 'settings-restore', query: { screen: 'RestoreBackup' } },
+  {
+    name: 'settings-restore-refused',
+    query: { screen: 'RestoreBackup' },
+    prepare: page => chooseFile(page, Buffer.from('{}')),
+  },
+  {
+    name: 'settings-restore-ready',
+    query: { screen: 'RestoreBackup' },
+    prepare: page =>
+      chooseFile(
+        page,
+        readFileSync(require.resolve('../../fixtures/released/backup-v1.json')),
+      ),
+  },
+];
