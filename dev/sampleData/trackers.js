@@ -18,7 +18,7 @@ const SYMPTOMS_BY_SEVERITY = [[], ['cough'], ['wheezing', 'cough', 'fatigue']];
 const SPUTUM_AMOUNT_BY_SEVERITY = ['small', 'medium', 'large'];
 
 function listDayReadings({ daysAgo, severity }) {
-  const spo2 = pickSample(SPO2_BY_SEVERITY[severity], daysAgo);
+  const spo2 = pickSample(SPO2_BY_SEVERITY[severity], daysAgo * 7);
   const pulse = pickSample([72, 74, 76, 78, 80], daysAgo * 3) + severity * 8;
   const morningReading = {
     localTime: '08:10',

@@ -44,6 +44,15 @@ export function createQuitState({
   };
 }
 
+/** Keeps the stored `quitAt`, which may come from another time zone, unless its date or time changed. */
+export function applyQuitForm(values, storedState) {
+  const quitState = createQuitState(values);
+  const isSameStart =
+    storedState?.localDate === values.localDate &&
+    storedState.localTime === values.localTime;
+  return isSameStart ? { ...quitState, quitAt: storedState.quitAt } : quitState;
+}
+
 export function splitMinutes(totalMinutes) {
   return {
     days: Math.floor(totalMinutes / DAY_MINUTES),

@@ -10,14 +10,14 @@ export const PULSE_LIMITS = { min: 30, max: 220, isHighCritical: true };
 const FLOW_LIMITS = { min: 0, max: 15, step: 0.5 };
 
 export const EMERGENCY_SYMPTOMS = ['chestPain', 'confusion', 'blueLips'];
+const CLINICIAN_SYMPTOMS = ['fever', 'ankleSwelling'];
 const SYMPTOMS = [
   'wheezing',
   'cough',
   'fatigue',
   'breathlessness',
   'chestTightness',
-  'fever',
-  'ankleSwelling',
+  ...CLINICIAN_SYMPTOMS,
   ...EMERGENCY_SYMPTOMS,
 ];
 
@@ -60,6 +60,11 @@ export function isLowSpo2(spo2) {
 
 export function listEmergencySymptoms(symptoms) {
   return symptoms.filter(symptom => EMERGENCY_SYMPTOMS.includes(symptom));
+}
+
+/** Lists the symptoms that need the clinician reminder but are not emergency signs. */
+export function listClinicianSymptoms(symptoms) {
+  return symptoms.filter(symptom => CLINICIAN_SYMPTOMS.includes(symptom));
 }
 
 /** Returns true when `text` is below the limits and one more digit could put it within them. */

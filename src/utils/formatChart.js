@@ -22,5 +22,5 @@ export function formatChartSummary({ series, noun, unit }) {
         .filter(Boolean)
         .join(': '),
     );
-  return sentences.join(' ') || 'None recorded on these days.';
+  return sentences.join('\n') || 'None recorded on these days.';
 }

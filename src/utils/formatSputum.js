@@ -1,14 +1,10 @@
 import { SPUTUM_COLOR_LABELS } from '../content/sputum';
 import { formatDate } from './formatDate';
 
-/** "Yellow, medium amount, thick" */
-export function formatSputumAppearance({ color, amount, thickness }) {
-  return `${SPUTUM_COLOR_LABELS[color]}, ${amount} amount, ${thickness}`;
-}
-
 /** "Yellow, medium amount, thick, with blood" */
-export function formatSputumEntry(entry) {
-  return formatSputumAppearance(entry) + (entry.blood ? ', with blood' : '');
+export function formatSputumEntry({ color, amount, thickness, blood }) {
+  const description = `${SPUTUM_COLOR_LABELS[color]}, ${amount} amount, ${thickness}`;
+  return blood ? `${description}, with blood` : description;
 }
 
 /** States a result of getColorFinding. It names the colors and never ranks them. */

@@ -1,6 +1,6 @@
 /** The `chart` objects that ChartCard draws for the Oxygen & Symptom Tracker. */
 import { listPoints } from '../../domain/charts';
-import { LOW_SPO2_THRESHOLD } from '../../domain/readings';
+import { isLowSpo2, LOW_SPO2_THRESHOLD } from '../../domain/readings';
 import { formatOxygenUse } from '../../utils/formatReading';
 
 export function createSpo2Chart(readings) {
@@ -14,6 +14,7 @@ export function createSpo2Chart(readings) {
     axis: { min: 84, max: 100, steps: [4, 6, 12] },
     threshold: LOW_SPO2_THRESHOLD,
     points,
+    lowPoints: points.filter(point => isLowSpo2(point.value)),
     series: [
       { label: 'On oxygen', points: points.filter(point => point.onOxygen) },
       {

@@ -1,4 +1,5 @@
 import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
+import { Stroke } from './Stroke';
 
 const PALETTE = {
   backdrop: '#FFFFFF',
@@ -27,24 +28,20 @@ export function OximeterPicture() {
         fill={PALETTE.shadow}
         opacity={0.14}
       />
-      <G
-        fill="none"
-        stroke={PALETTE.skin}
-        strokeWidth={19}
-        strokeLinecap="round"
-      >
-        <Path d="M82 74Q98 42 130 32" strokeWidth={22} />
-        <Path d="M126 69L212 58M130 89L206 96M128 107L194 118M120 122L172 138" />
-      </G>
+      <Stroke d="M82 74Q98 42 130 32" color={PALETTE.skin} width={22} />
+      <Stroke
+        d="M126 69L212 58M130 89L206 96M128 107L194 118M120 122L172 138"
+        color={PALETTE.skin}
+        width={19}
+      />
       <Path
         d="M50 70Q84 58 132 59Q150 94 126 133Q86 134 50 120Z"
         fill={PALETTE.skin}
       />
-      <Path
+      <Stroke
         d="M160 60v9M166 88l-1 9M160 108l-2 8M146 126l-2 7"
-        stroke={PALETTE.skinShade}
-        strokeWidth={2}
-        strokeLinecap="round"
+        color={PALETTE.skinShade}
+        width={2}
       />
       <Rect x={8} y={62} width={42} height={66} rx={10} fill={PALETTE.sleeve} />
       <Rect x={42} y={60} width={16} height={70} rx={7} fill={PALETTE.cuff} />
@@ -78,13 +75,10 @@ export function OximeterPicture() {
           d="M218 58l-7-8a4.5 4.5 0 0 1 7-5a4.5 4.5 0 0 1 7 5z"
           fill={PALETTE.heart}
         />
-        <Path
+        <Stroke
           d="M231 52h8l4-12l6 20l4-12l3 4h11"
-          fill="none"
-          stroke={PALETTE.trace}
-          strokeWidth={3}
-          strokeLinecap="round"
-          strokeLinejoin="round"
+          color={PALETTE.trace}
+          width={3}
         />
       </G>
     </Svg>

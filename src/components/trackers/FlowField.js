@@ -22,35 +22,37 @@ export function FlowField({ label, value, error, onChange, onBlur }) {
   }
 
   return (
-    <FieldFrame label={label} error={error}>
-      <View style={styles.row}>
-        <IconButton
-          icon="minus"
-          label="Lower number"
-          tone="green"
-          onPress={() => selectFlow(stepFlow(value, -1))}
-        />
-        <View style={styles.input}>
-          <TextField
-            label={label}
-            isLabelHidden
-            value={value}
-            onChange={onChange}
-            onBlur={onBlur}
-            accessibilityHint={error}
-            unit="L/min"
-            textVariant="heading"
-            inputMode="decimal"
-            returnKeyType="done"
+    <>
+      <FieldFrame label={label} error={error}>
+        <View style={styles.row}>
+          <IconButton
+            icon="minus"
+            label="Lower number"
+            tone="green"
+            onPress={() => selectFlow(stepFlow(value, -1))}
+          />
+          <View style={styles.input}>
+            <TextField
+              label={label}
+              isLabelHidden
+              value={value}
+              onChange={onChange}
+              onBlur={onBlur}
+              accessibilityHint={error}
+              unit="L/min"
+              textVariant="heading"
+              inputMode="decimal"
+              returnKeyType="done"
+            />
+          </View>
+          <IconButton
+            icon="plus"
+            label="Higher number"
+            tone="green"
+            onPress={() => selectFlow(stepFlow(value, 1))}
           />
         </View>
-        <IconButton
-          icon="plus"
-          label="Higher number"
-          tone="green"
-          onPress={() => selectFlow(stepFlow(value, 1))}
-        />
-      </View>
+      </FieldFrame>
       {latestFlow !== null && (
         <Button
           label={`Same as last time: ${latestFlow} L/min`}
@@ -58,7 +60,7 @@ export function FlowField({ label, value, error, onChange, onBlur }) {
           onPress={() => selectFlow(String(latestFlow))}
         />
       )}
-    </FieldFrame>
+    </>
   );
 }
 

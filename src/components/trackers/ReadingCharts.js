@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/layout';
 import { LOW_SPO2_DETAIL } from '../../content/symptoms';
-import { isLowSpo2 } from '../../domain/readings';
 import { useEntryTimeFormatter } from '../../hooks/useEntryTimeFormatter';
 import { formatLowReadings, formatOxygenUse } from '../../utils/formatReading';
 import { ChartCard } from '../charts/ChartCard';
@@ -25,7 +24,7 @@ function LatestSpo2({ reading }) {
 export function ReadingCharts({ charts, range }) {
   const today = range.endDate;
   const latestReading = charts.spo2.points.at(-1);
-  const lowReadings = charts.spo2.points.filter(({ spo2 }) => isLowSpo2(spo2));
+  const lowReadings = charts.spo2.lowPoints;
   const isLowToday = lowReadings.at(-1)?.localDate === today;
   const reminder = lowReadings.length > 0 && (
     <ClinicianReminder

@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import { LOW_SPO2_DETAIL } from '../../content/symptoms';
 import {
   isLowSpo2,
+  listClinicianSymptoms,
   listEmergencySymptoms,
   LOW_SPO2_THRESHOLD,
   spo2Schema,
@@ -30,14 +31,24 @@ export function LowSpo2Notice() {
   );
 }
 
-export function EmergencySymptomNotice() {
-  const symptoms = listEmergencySymptoms(useWatch({ name: 'symptoms' }));
-  if (symptoms.length === 0) {
-    return null;
+/** The emergency message replaces the clinician reminder, so that it stands alone. */
+export function SymptomNotice() {
+  const symptoms = useWatch({ name: 'symptoms' });
+  const emergencyText = formatSymptoms(listEmergencySymptoms(symptoms));
+  const reminderText = formatSymptoms(listClinicianSymptoms(symptoms));
+  if (emergencyText) {
+    return (
+      <ScrollTarget key="emergency">
+        <EmergencyNotice title={`You noted ${emergencyText}`} />
+      </ScrollTarget>
+    );
   }
-  return (
-    <ScrollTarget>
-      <EmergencyNotice title={`You noted ${formatSymptoms(symptoms)}`} />
-    </ScrollTarget>
-  );
+  if (reminderText) {
+    return (
+      <ScrollTarget key="reminder">
+        <ClinicianReminder title={`You noted ${reminderText}`} isAlert />
+      </ScrollTarget>
+    );
+  }
+  return null;
 }

@@ -1,7 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useAppTheme } from '../../context/ThemeContext';
-import { isLowSpo2, LOW_SPO2_THRESHOLD } from '../../domain/readings';
+import {
+  isLowSpo2,
+  listEmergencySymptoms,
+  LOW_SPO2_THRESHOLD,
+} from '../../domain/readings';
 import { useEntryTimeFormatter } from '../../hooks/useEntryTimeFormatter';
 import {
   formatOxygenUse,
@@ -17,11 +21,12 @@ export const ReadingRow = memo(function ReadingRowView({ entry: reading }) {
   const { colors } = useAppTheme();
   const formatEntryTime = useEntryTimeFormatter();
   const isLow = isLowSpo2(reading.spo2);
+  const isFlagged = isLow || listEmergencySymptoms(reading.symptoms).length > 0;
   const symptomText = formatSymptoms(reading.symptoms);
   return (
     <ListRow
-      icon={isLow ? 'alert' : 'heart-pulse'}
-      tone={isLow ? 'red' : 'blue'}
+      icon={isFlagged ? 'alert' : 'heart-pulse'}
+      tone={isFlagged ? 'red' : 'blue'}
       title={formatVitals(reading)}
       subtitle={formatEntryTime(reading)}
       onPress={() =>

@@ -1,8 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import {
+  SPUTUM_AMOUNT_LABELS,
+  SPUTUM_COLOR_LABELS,
+} from '../../content/sputum';
 import { useAppTheme } from '../../context/ThemeContext';
 import { useEntryTimeFormatter } from '../../hooks/useEntryTimeFormatter';
-import { formatSputumAppearance } from '../../utils/formatSputum';
 import { AppText } from '../common/AppText';
 import { ListRow } from '../common/ListRow';
 import { SputumSwatch } from './SputumSwatch';
@@ -15,10 +18,13 @@ export const SputumRow = memo(function SputumRowView({ entry }) {
   return (
     <ListRow
       leading={<SputumSwatch color={entry.color} size={40} />}
-      title={formatSputumAppearance(entry)}
+      title={`${SPUTUM_COLOR_LABELS[entry.color]} and ${entry.thickness}`}
       subtitle={formatEntryTime(entry)}
       onPress={() => navigation.navigate('SputumForm', { entryId: entry.id })}
     >
+      <AppText variant="secondary">
+        {SPUTUM_AMOUNT_LABELS[entry.amount]} amount
+      </AppText>
       {entry.blood && (
         <AppText variant="secondaryStrong" color={colors.error}>
           With blood

@@ -11,8 +11,8 @@ import { TextField } from '../../components/forms/TextField';
 import { TimeField } from '../../components/forms/TimeField';
 import { QUIT_GUIDE } from '../../content/trackerGuides';
 import {
+  applyQuitForm,
   CIGARETTES_PER_PACK,
-  createQuitState,
   quitFormSchema,
 } from '../../domain/quit';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
@@ -53,7 +53,9 @@ function QuitForm({ quitState, isRestart }) {
       title={isRestart ? 'Start again' : 'Your quit date'}
       listenText={`${isRestart ? QUIT_GUIDE.restartMessage : `Choose a quit date. ${DATE_HINT}`} ${SAVINGS_HINT}`}
       form={form}
-      onSave={values => saveQuitState(createQuitState(values)).unwrap()}
+      onSave={values =>
+        saveQuitState(applyQuitForm(values, quitState)).unwrap()
+      }
     >
       {isRestart && <MascotMessage message={QUIT_GUIDE.restartMessage} />}
       <FormField

@@ -10,8 +10,8 @@ import {
 import { FlowField } from '../../components/trackers/FlowField';
 import { LogEntryForm } from '../../components/trackers/LogEntryForm';
 import {
-  EmergencySymptomNotice,
   LowSpo2Notice,
+  SymptomNotice,
 } from '../../components/trackers/ReadingNotices';
 import { VitalField } from '../../components/trackers/VitalField';
 import { SYMPTOM_LABELS } from '../../content/symptoms';
@@ -92,7 +92,7 @@ function ReadingForm({ reading }) {
         layout="chips"
         isMultiple
       />
-      <EmergencySymptomNotice />
+      <SymptomNotice />
     </LogEntryForm>
   );
 }

@@ -17,7 +17,6 @@ import { ReadingRow } from '../../components/trackers/ReadingRow';
 import { LOW_SPO2_DETAIL } from '../../content/symptoms';
 import { OXIMETER_GUIDE } from '../../content/trackerGuides';
 import { getTrailingRange } from '../../domain/dates';
-import { isLowSpo2 } from '../../domain/readings';
 import { useToday } from '../../hooks/useNow';
 import {
   useGetChartRecordsQuery,
@@ -47,7 +46,7 @@ function getListenText(charts, today) {
   const summaries = Object.values(charts).map(
     chart => `${chart.title}. ${formatChartSummary(chart)}`,
   );
-  const lowReadings = charts.spo2.points.filter(({ spo2 }) => isLowSpo2(spo2));
+  const lowReadings = charts.spo2.lowPoints;
   if (lowReadings.length > 0) {
     summaries.unshift(
       `${formatLowReadings(lowReadings, today)}. Contact your clinician. ${LOW_SPO2_DETAIL}`,
