@@ -2,7 +2,6 @@ import dayjs from 'dayjs';
 import { ZONE_LABELS } from '../content/checkIn';
 import { formatDate, formatWeekdayDate } from './formatDate';
 
-/** In legend order. */
 export const MARK_LABELS = {
   ...ZONE_LABELS,
   log: 'Reading or mucus',

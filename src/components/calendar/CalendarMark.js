@@ -38,7 +38,7 @@ export function CalendarMark({ mark, size }) {
 }
 
 /** Each of `marks` beside its name. */
-export function MarkLegend({ marks = Object.keys(MARK_LABELS) }) {
+export function MarkLegend({ marks }) {
   return (
     <ChartLegend
       items={marks.map(mark => ({

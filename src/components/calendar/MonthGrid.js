@@ -9,6 +9,7 @@ import {
   getMonthRange,
   listDayMarks,
 } from '../../domain/calendar';
+import { ZONES } from '../../domain/checkIns';
 import { listDates } from '../../domain/dates';
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
@@ -17,10 +18,22 @@ import { CalendarHeader } from './CalendarHeader';
 import { MarkLegend } from './CalendarMark';
 
 const MIN_CARD_WIDTH = 7 * MIN_TOUCH_TARGET + 2 * SPACING.xs;
-const CALENDAR_THEME = {
-  calendarBackground: 'transparent',
-  weekVerticalMargin: 0,
-};
+const LEGEND_COLUMNS = [ZONES, ['appointment', 'log', 'exacerbation']];
+
+function createCalendarTheme(colors) {
+  return {
+    calendarBackground: colors.surface,
+    'stylesheet.calendar.main': {
+      container: {},
+      week: {
+        flexDirection: 'row',
+        paddingVertical: 1,
+        borderTopWidth: 1,
+        borderColor: colors.divider,
+      },
+    },
+  };
+}
 
 /** Returns true when seven full-size day targets and their text fit in the window. */
 export function canShowMonthGrid({ windowWidth, isLargeText }) {
@@ -29,7 +42,7 @@ export function canShowMonthGrid({ windowWidth, isLargeText }) {
 
 /** The month of `selectedDate`. `days` is undefined while that month loads. */
 export function MonthGrid({ days, selectedDate, today, onSelectDate }) {
-  const { windowWidth } = useAppTheme();
+  const { colors, windowWidth } = useAppTheme();
   // On a narrow phone the card extends into the screen gutter.
   const marginHorizontal = Math.min(
     0,
@@ -53,10 +66,11 @@ export function MonthGrid({ days, selectedDate, today, onSelectDate }) {
   return (
     <Card style={[styles.card, { marginHorizontal }]}>
       <Calendar
+        // The library reads `theme` only when it mounts.
+        key={colors.surface}
         current={selectedDate}
         markedDates={markedDates}
-        theme={CALENDAR_THEME}
-        style={styles.calendar}
+        theme={createCalendarTheme(colors)}
         customHeader={CalendarHeader}
         dayComponent={CalendarDay}
         hideExtraDays
@@ -66,20 +80,29 @@ export function MonthGrid({ days, selectedDate, today, onSelectDate }) {
           onSelectDate(getDefaultDate(dateString, today))
         }
       />
+      <Divider />
       <View style={styles.legend}>
-        <Divider />
-        <MarkLegend />
+        {LEGEND_COLUMNS.map(marks => (
+          <View key={marks[0]} style={styles.legendColumn}>
+            {marks.map(mark => (
+              <MarkLegend key={mark} marks={[mark]} />
+            ))}
+          </View>
+        ))}
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: SPACING.xs, gap: SPACING.xs },
-  calendar: { paddingLeft: 0, paddingRight: 0 },
+  card: { padding: SPACING.xs, gap: 0 },
   legend: {
-    gap: SPACING.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.md,
     paddingBottom: SPACING.sm,
   },
+  legendColumn: { flexGrow: 1, gap: SPACING.xs },
 });

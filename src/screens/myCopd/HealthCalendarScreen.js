@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { DayEntries } from '../../components/calendar/DayEntries';
 import { DayStepper } from '../../components/calendar/DayStepper';
 import {
@@ -34,10 +34,7 @@ export function HealthCalendarScreen({ navigation }) {
     today,
   });
   const days = query.currentData;
-  // The selection is drawn before the day's rows.
-  const selectedDay = useDeferredValue(
-    days?.find(day => day.localDate === selectedDate),
-  );
+  const selectedDay = days?.find(day => day.localDate === selectedDate);
   const selection = { selectedDate, today, onSelectDate: setSelectedDate };
 
   function handleOpenDate(localDate) {

@@ -41,11 +41,9 @@ function describeExacerbations({ exacerbations }) {
     counts.totalCount > 0 && {
       value: String(counts.totalCount),
       detail: [
-        `${counts.steroidCount} with steroids`,
-        `${counts.antibioticCount} with antibiotics`,
-        formatCount(counts.emergencyVisitCount, 'emergency visit'),
-        formatCount(counts.hospitalStayCount, 'hospital stay'),
-      ].join(', '),
+        `${counts.steroidCount} with steroids, ${counts.antibioticCount} with antibiotics`,
+        `${formatCount(counts.emergencyVisitCount, 'emergency visit')}, ${formatCount(counts.hospitalStayCount, 'hospital stay')}`,
+      ].join('\n'),
     }
   );
 }

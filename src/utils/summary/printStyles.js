@@ -3,8 +3,9 @@ import { html } from '../html';
 // prettier-ignore
 export const SUMMARY_STYLES = html`<style>
   @page { @bottom-right { content: 'Page ' counter(page) ' of ' counter(pages); font: 8pt Helvetica, Arial, sans-serif; } }
-  body { font-size: 9pt; line-height: 1.25; }
+  body { font-size: 9pt; line-height: 1.22; }
   header { display: flex; justify-content: space-between; align-items: flex-end; gap: 12pt; padding-bottom: 4pt; border-bottom: 1.5pt solid; }
+  footer { margin-top: 4pt; }
   h1 { font: bold 16pt/1.15 Georgia, serif; }
   h2 { margin: 6pt 0 1pt; font-size: 10pt; }
   h2 small { margin-left: 4pt; font-size: 9pt; font-weight: normal; font-style: italic; }
@@ -12,19 +13,19 @@ export const SUMMARY_STYLES = html`<style>
   ol { padding-left: 17pt; }
   sub { line-height: 0; }
   table { margin-top: 6pt; }
-  th, td { padding: 0.75pt 6pt 0.75pt 0; border-bottom: 0.5pt solid #bbb; }
+  th, td { padding: 0.5pt 6pt 0.5pt 0; border-bottom: 0.5pt solid #bbb; }
   thead th { border-bottom: 1pt solid; vertical-align: bottom; }
   thead th:first-child { font-size: 10pt; }
   .origin { flex: none; text-align: right; }
-  .facts { display: grid; grid-template-columns: 1fr 1fr 1.35fr 1fr; margin: 6pt 0; border: solid; border-width: 0.75pt 0 0 0.75pt; }
+  .facts { display: grid; grid-template-columns: 1fr 1fr 1.3fr 1.1fr; margin: 6pt 0 3pt; border: solid; border-width: 0.75pt 0 0 0.75pt; }
   .facts > div { padding: 3pt 5pt; border: solid; border-width: 0 0.75pt 0.75pt 0; }
   .value { line-height: 15pt; }
   .value b { font-size: 13pt; line-height: 1; }
-  .detail { font-size: 8pt; }
+  .detail { font-size: 8pt; white-space: pre-line; }
   .readings th { white-space: nowrap; }
-  .count { width: 1%; padding: 0.75pt 0 0.75pt 12pt; text-align: right; white-space: nowrap; }
+  .count { width: 1%; padding: 0.5pt 0 0.5pt 12pt; text-align: right; white-space: nowrap; }
 
-  svg { display: block; width: 100%; margin-bottom: 3pt; border-bottom: 0.75pt solid; font-size: 9.5px; text-anchor: middle; }
+  svg { display: block; width: 100%; border-bottom: 0.75pt solid; font-size: 9.5px; text-anchor: middle; }
   .start { text-anchor: start; }
   .end { text-anchor: end; }
   .strong, .title { font-weight: bold; }

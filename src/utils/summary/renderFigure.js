@@ -1,37 +1,34 @@
+import dayjs from 'dayjs';
 import { NONE_RECORDED, OXYGEN_USE_LABELS } from '../../content/summary';
-import { formatShortDate } from '../formatDate';
 import { html } from '../html';
 import { layoutFigure } from './layoutFigure';
 
 const LABEL_WIDTH = 135;
 const PLOT_WIDTH = 585;
 const ROW_HEIGHT = 10;
-const DATE_AXIS_HEIGHT = 24;
+const DATE_AXIS_HEIGHT = 14;
 const PANEL_PADDING = 3;
 const BAR_WIDTH = 11;
 
 function renderDateAxis({ days }, { getX, dayWidth }, height) {
-  return days.map(({ localDate }, index) => {
-    const [monthText, dayText] = formatShortDate(localDate).split(' ');
-    const x = getX(index);
-    return [
+  const dates = days.map(day => dayjs(day.localDate));
+  const monthNames = [...new Set(dates.map(date => date.format('MMM')))];
+  const y = DATE_AXIS_HEIGHT - PANEL_PADDING;
+  return [
+    html`<text class="end strong" x="-4" y="${y}"
+      >${monthNames.join('–')}</text
+    >`,
+    dates.map((date, index) => [
       index % 2 === 0 &&
         html`<rect
           class="stripe"
-          x="${x - dayWidth / 2}"
-          y="${ROW_HEIGHT + 1}"
+          x="${index * dayWidth}"
           width="${dayWidth}"
           height="${height}"
         />`,
-      (index === 0 || (index > 1 && dayText === '1')) &&
-        html`<text class="strong" x="${x}" y="${ROW_HEIGHT - 1}"
-          >${monthText}</text
-        >`,
-      html`<text x="${x}" y="${DATE_AXIS_HEIGHT - PANEL_PADDING}"
-        >${dayText}</text
-      >`,
-    ];
-  });
+      html`<text x="${getX(index)}" y="${y}">${date.date()}</text>`,
+    ]),
+  ];
 }
 
 function renderPoint({ x, y, category }) {
@@ -73,6 +70,18 @@ function renderOxygenLegend() {
   });
 }
 
+function renderZoneLegend() {
+  return html`<rect class="bar yellow" x="1" y="28" width="7" height="7" />
+    <text class="start" x="11" y="35">Yellow</text>
+    <rect class="bar red" x="45" y="28" width="7" height="7" />
+    <text class="start" x="55" y="35">Red zone</text>`;
+}
+
+const LEGEND_RENDERERS = {
+  breathlessness: renderZoneLegend,
+  spo2: renderOxygenLegend,
+};
+
 function renderPanel(panel, top) {
   return html`<g transform="translate(0 ${top + PANEL_PADDING})">
     <line
@@ -84,7 +93,7 @@ function renderPanel(panel, top) {
     <g transform="translate(${-LABEL_WIDTH} 0)">
       <text class="start title" y="11">${panel.title}</text>
       <text class="start" y="23">${panel.caption}</text>
-      ${panel.id === 'spo2' && !panel.isEmpty && renderOxygenLegend()}
+      ${!panel.isEmpty && LEGEND_RENDERERS[panel.id]?.()}
     </g>
     ${
       panel.isEmpty

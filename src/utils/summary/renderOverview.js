@@ -1,4 +1,4 @@
-/** Page 1 of the summary. The medication table is last, so only it can continue on page 2. */
+/** Page 1 of the summary. The medication table is the last section, since a long one continues on page 2. */
 import {
   NONE_RECORDED,
   OXYGEN_USE_LABELS,
@@ -142,11 +142,8 @@ export function renderOverview(summary, questionCount) {
   return html`<section class="overview">
     ${renderHeader(summary)} ${renderQuestions(summary, questionCount)}
     <div class="facts">${listSummaryFacts(summary).map(renderFact)}</div>
-    ${renderFigure(summary)}
-    <p class="detail">
-      Breathlessness bars: black is a red zone day, gray a yellow zone day. A
-      blank is no entry. ${SUMMARY_DEFINITIONS.join(' ')}
-    </p>
-    ${renderReadings(summary)} ${renderMedications(summary)}
+    ${renderFigure(summary)} ${renderReadings(summary)}
+    ${renderMedications(summary)}
+    <footer class="detail">${SUMMARY_DEFINITIONS.join(' ')}</footer>
   </section>`;
 }

@@ -10,10 +10,10 @@ import { renderDetails } from './renderDetails';
 import { renderOverview } from './renderOverview';
 
 // Questions and medications share the lines that the fixed sections leave on page 1.
-const SHARED_LINE_COUNT = 17;
+const SHARED_LINE_COUNT = 15;
 const MIN_QUESTION_LINE_COUNT = 3;
 const QUESTION_LINE_LENGTH = 115;
-const MEDICATION_LINE_LENGTH = 80;
+const MEDICATION_LINE_LENGTH = 85;
 
 function estimateLineCount(text, lineLength) {
   return Math.ceil(text.length / lineLength);
