@@ -1,0 +1,3 @@
+<resources>
+  <color name="primary">#7FD6C2</color>
+</resources>
