@@ -68,13 +68,13 @@ function renderDailyLog(summary) {
   );
 }
 
-/** Renders nothing when page 1 holds everything. `questionCount` questions are on page 1. */
-export function renderDetails(summary, questionCount) {
+/** Renders nothing when page 1 holds everything. `firstPage` says what it holds. */
+export function renderDetails(summary, firstPage) {
   const sections = [
-    renderLaterQuestions(summary, questionCount),
+    renderLaterQuestions(summary, firstPage.questionCount),
     renderParagraphs(
       'Notes for this visit',
-      summary.notes ? [summary.notes] : [],
+      summary.notes && !firstPage.hasNotes ? [summary.notes] : [],
     ),
     renderParagraphs('Flare-ups in 12 months', listExacerbationLines(summary)),
     renderDailyLog(summary),

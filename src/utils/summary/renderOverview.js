@@ -6,7 +6,7 @@ import {
 } from '../../content/summary';
 import { getLocalTime } from '../../domain/dates';
 import { formatShortDate } from '../formatDate';
-import { formatCount } from '../formatText';
+import { formatCount, formatList } from '../formatText';
 import { formatTime } from '../formatTime';
 import { html } from '../html';
 import { listSummaryFacts } from './formatFacts';
@@ -40,19 +40,17 @@ function renderHeader(summary) {
   </header>`;
 }
 
-function renderQuestions({ questions }, shownCount) {
-  const laterCount = questions.length - shownCount;
-  const laterText = `${formatCount(laterCount, 'more question')} after this page`;
-  return html`<h2>
-      Questions ${laterCount > 0 && html`<small>${laterText}</small>`}
-    </h2>
-    ${
-      questions.length === 0
-        ? html`<p>${NONE_RECORDED}</p>`
-        : html`<ol>
-            ${questions.slice(0, shownCount).map(question => html`<li>${formatQuestion(question)}</li>`)}
-          </ol>`
-    }`;
+function renderQuestions({ questions, notes }, { questionCount, hasNotes }) {
+  const laterCount = questions.length - questionCount;
+  const laterText = formatList(
+    [laterCount > 0 && formatCount(laterCount, 'more question'), notes && !hasNotes && 'notes for this visit'].filter(Boolean),
+  );
+  const items = questions.slice(0, questionCount).map(question => html`<li>${formatQuestion(question)}</li>`);
+  return [
+    html`<h2>Questions ${laterText && html`<small>After this page: ${laterText}</small>`}</h2>`,
+    questions.length > 0 ? html`<ol>${items}</ol>` : html`<p>${NONE_RECORDED}</p>`,
+    hasNotes && html`<p class="text"><b>Notes:</b> ${notes}</p>`,
+  ];
 }
 
 function renderFact({ label, value, unit, detail }) {
@@ -138,9 +136,9 @@ function renderMedications(summary) {
   </table>`;
 }
 
-export function renderOverview(summary, questionCount) {
+export function renderOverview(summary, firstPage) {
   return html`<section class="overview">
-    ${renderHeader(summary)} ${renderQuestions(summary, questionCount)}
+    ${renderHeader(summary)} ${renderQuestions(summary, firstPage)}
     <div class="facts">${listSummaryFacts(summary).map(renderFact)}</div>
     ${renderFigure(summary)} ${renderReadings(summary)}
     ${renderMedications(summary)}
