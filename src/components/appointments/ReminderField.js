@@ -7,10 +7,9 @@ import { useGetProfileQuery } from '../../store/profileApi';
 import { ListCard } from '../common/Card';
 import { Notice } from '../common/Notice';
 import { SwitchRow } from '../forms/SwitchRow';
+import { ReminderProblemNotice } from '../reminders/ReminderProblemNotice';
 
-/** The reminder switch of the appointment form. It says when no reminder can come. */
-export function ReminderField({ value, onChange }) {
-  const formatTime = useTimeFormatter();
+function ReminderNotice() {
   const { data: profile } = useGetProfileQuery();
   const localDate = useWatch({ name: 'localDate' });
   const hasReminderTimePassed = useClockValue(
@@ -18,6 +17,20 @@ export function ReminderField({ value, onChange }) {
       localDate !== null &&
       getInstant(addDays(localDate, -1), APPOINTMENT_REMINDER_TIME) <= now,
   );
+  if (hasReminderTimePassed) {
+    return <Notice message="It is too late to remind you the day before." />;
+  }
+  if (profile?.remindersEnabled === false) {
+    return (
+      <Notice message="Reminders are off. You can turn them on in Settings." />
+    );
+  }
+  return <ReminderProblemNotice />;
+}
+
+/** The reminder switch of the appointment form. It says when no reminder can come. */
+export function ReminderField({ value, onChange }) {
+  const formatTime = useTimeFormatter();
   return (
     <>
       <ListCard>
@@ -30,14 +43,7 @@ export function ReminderField({ value, onChange }) {
           onChange={onChange}
         />
       </ListCard>
-      {value && hasReminderTimePassed && (
-        <Notice message="It is too late to remind you the day before." />
-      )}
-      {value &&
-        !hasReminderTimePassed &&
-        profile?.remindersEnabled === false && (
-          <Notice message="Reminders are off. You can turn them on in Settings." />
-        )}
+      {value && <ReminderNotice />}
     </>
   );
 }

@@ -8,15 +8,8 @@ import { formatTime } from '../../utils/formatTime';
 import { AppText } from '../common/AppText';
 import { ListRow } from '../common/ListRow';
 import { QueryView } from '../common/QueryView';
+import { DOSE_STATUS_MARKS } from '../doses/DoseStatusLabel';
 import { DaySection } from './DaySection';
-
-const STATUS_BADGES = {
-  upcoming: { icon: 'clock-outline', tone: 'neutral' },
-  due: { icon: 'bell-ring-outline', tone: 'blue' },
-  missed: { icon: 'help-circle-outline', tone: 'amber' },
-  taken: { icon: 'check', tone: 'green' },
-  skipped: { icon: 'minus-circle-outline', tone: 'neutral' },
-};
 
 /** The scheduled doses and as-needed uses of a calendar day. A future dose cannot be recorded. */
 export function DayMedications({ day: { localDate, uses }, today }) {
@@ -38,7 +31,7 @@ export function DayMedications({ day: { localDate, uses }, today }) {
             {doses.map(dose => (
               <ListRow
                 key={dose.id}
-                {...STATUS_BADGES[getDoseStatus(dose, now)]}
+                {...DOSE_STATUS_MARKS[getDoseStatus(dose, now)]}
                 title={dose.medicationName}
                 subtitle={formatSubtitle(dose)}
                 onPress={

@@ -22,7 +22,7 @@ export const SUMMARY_STYLES = html`<style>
   .value { line-height: 15pt; }
   .value b { font-size: 13pt; line-height: 1; }
   .detail { font-size: 8pt; white-space: pre-line; }
-  .readings th { white-space: nowrap; }
+  .readings th { padding-right: 14pt; white-space: nowrap; }
   .count { width: 1%; padding: 0.5pt 0 0.5pt 12pt; text-align: right; white-space: nowrap; }
 
   svg { display: block; width: 100%; border-bottom: 0.75pt solid; font-size: 9.5px; text-anchor: middle; }

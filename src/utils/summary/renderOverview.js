@@ -23,6 +23,8 @@ import {
 } from './formatOverview';
 import { renderFigure } from './renderFigure';
 
+const FOOTER_TEXT = [...SUMMARY_DEFINITIONS, 'Not medical advice.'].join(' ');
+
 function renderHeader(summary) {
   const { displayName, appointment, range, createdAt, is24HourClock } = summary;
   const createdText = `${formatShortDate(range.endDate)}, ${formatTime(getLocalTime(createdAt), is24HourClock)}`;
@@ -43,12 +45,24 @@ function renderHeader(summary) {
 function renderQuestions({ questions, notes }, { questionCount, hasNotes }) {
   const laterCount = questions.length - questionCount;
   const laterText = formatList(
-    [laterCount > 0 && formatCount(laterCount, 'more question'), notes && !hasNotes && 'notes for this visit'].filter(Boolean),
+    [
+      laterCount > 0 && formatCount(laterCount, 'more question'),
+      notes && !hasNotes && 'notes for this visit',
+    ].filter(Boolean),
   );
-  const items = questions.slice(0, questionCount).map(question => html`<li>${formatQuestion(question)}</li>`);
+  const items = questions
+    .slice(0, questionCount)
+    .map(question => html`<li>${formatQuestion(question)}</li>`);
   return [
-    html`<h2>Questions ${laterText && html`<small>After this page: ${laterText}</small>`}</h2>`,
-    questions.length > 0 ? html`<ol>${items}</ol>` : html`<p>${NONE_RECORDED}</p>`,
+    html`<h2>
+      Questions
+      ${laterText && html`<small>After this page: ${laterText}</small>`}
+    </h2>`,
+    questions.length > 0
+      ? html`<ol>
+          ${items}
+        </ol>`
+      : html`<p>${NONE_RECORDED}</p>`,
     hasNotes && html`<p class="text"><b>Notes:</b> ${notes}</p>`,
   ];
 }
@@ -142,6 +156,6 @@ export function renderOverview(summary, firstPage) {
     <div class="facts">${listSummaryFacts(summary).map(renderFact)}</div>
     ${renderFigure(summary)} ${renderReadings(summary)}
     ${renderMedications(summary)}
-    <footer class="detail">${SUMMARY_DEFINITIONS.join(' ')}</footer>
+    <footer class="detail">${FOOTER_TEXT}</footer>
   </section>`;
 }

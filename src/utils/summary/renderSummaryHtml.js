@@ -29,13 +29,19 @@ function planFirstPage(summary) {
   );
   const freeLineCount = Math.max(
     MIN_QUESTION_LINE_COUNT,
-    SHARED_LINE_COUNT - estimateLineCount(medicationTexts, MEDICATION_LINE_LENGTH),
+    SHARED_LINE_COUNT -
+      estimateLineCount(medicationTexts, MEDICATION_LINE_LENGTH),
   );
-  const canFit = paragraphs => estimateLineCount(paragraphs, QUESTION_LINE_LENGTH) <= freeLineCount;
+  const canFit = paragraphs =>
+    estimateLineCount(paragraphs, QUESTION_LINE_LENGTH) <= freeLineCount;
   const questionTexts = summary.questions.map(formatQuestion);
   return {
-    questionCount: questionTexts.filter((_, index) => canFit(questionTexts.slice(0, index + 1))).length,
-    hasNotes: Boolean(summary.notes) && canFit([...questionTexts, ...summary.notes.split('\n')]),
+    questionCount: questionTexts.filter((_, index) =>
+      canFit(questionTexts.slice(0, index + 1)),
+    ).length,
+    hasNotes:
+      Boolean(summary.notes) &&
+      canFit([...questionTexts, ...summary.notes.split('\n')]),
   };
 }
 
