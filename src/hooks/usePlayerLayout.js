@@ -8,7 +8,7 @@ const FRAME_HEIGHT = 260;
 const MIN_SPACIOUS_HEIGHT = 440;
 const MIN_PACER_SIZE = 136;
 const MAX_PACER_SIZE = 320;
-// The longest instruction, "Roll them back", and the widest count, "15".
+// The longest instruction, "Deep breath in", and the widest count, "15".
 const INSTRUCTION_WIDTH_EM = 7.25;
 const COUNT_WIDTH_EM = 1.4;
 

@@ -20,7 +20,7 @@ export function formatPlanDuration({ durationMs }) {
 }
 
 /** "20 sec", "2 min", "1 min 5 sec" */
-export function formatSessionDuration(durationSeconds) {
+function formatSessionDuration(durationSeconds) {
   const minutesText = `${Math.floor(durationSeconds / 60)}\u00A0min`;
   const secondsText = `${durationSeconds % 60}\u00A0sec`;
   if (durationSeconds < 60) {
@@ -31,16 +31,16 @@ export function formatSessionDuration(durationSeconds) {
     : `${minutesText} ${secondsText}`;
 }
 
-/** "Breath 4", "Breath 4 of 20", "Round 1 of 2 · Huff 2 of 2" */
-export function formatSessionProgress(plan, { phase, cycleNumber }) {
-  const cycleText = `${CYCLE_LABELS[plan.technique.cycleUnit]} ${cycleNumber}`;
-  if (plan.isRescue) {
-    return cycleText;
-  }
-  const progressText = `${cycleText} of ${plan.cycleCount}`;
-  return phase.repeatCount > 1
-    ? `${progressText} · ${phase.stage.title} ${phase.repeatNumber} of ${phase.repeatCount}`
-    : progressText;
+/** ["Breath 4"], ["Breath 4 of 20"], ["Round 1 of 2", "Huff 2 of 2"] */
+export function listProgressLabels(plan, { phase, cycleNumber }) {
+  const cycleName = `${CYCLE_LABELS[plan.technique.cycleUnit]} ${cycleNumber}`;
+  const cycleLabel = plan.isRescue
+    ? cycleName
+    : `${cycleName} of ${plan.cycleCount}`;
+  const { stage, repeatNumber, repeatCount } = phase;
+  return repeatCount > 1
+    ? [cycleLabel, `${stage.title} ${repeatNumber} of ${repeatCount}`]
+    : [cycleLabel];
 }
 
 export function formatSessionTitle({ technique, isRescue }) {

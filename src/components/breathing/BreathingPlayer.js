@@ -1,15 +1,44 @@
 import { useState } from 'react';
-import { ThemeScope } from '../../context/ThemeContext';
+import { StyleSheet } from 'react-native';
+import { useServices } from '../../context/ServicesContext';
+import { ThemeScope, useAppTheme } from '../../context/ThemeContext';
 import { useBreathingSession } from '../../hooks/useBreathingSession';
-import { ActiveSession } from './ActiveSession';
-import { FinishedSession } from './FinishedSession';
+import { Screen } from '../common/Screen';
+import { PhaseGuide } from './PhaseGuide';
+import { PLAYER_COLORS } from './playerColors';
+import { PlayerControls } from './PlayerControls';
+import { SessionSummary } from './SessionSummary';
+import { SpokenCuesButton } from './SpokenCuesButton';
 
 function Session({ plan, onRestart }) {
+  const { Gradient } = useServices();
+  const { isLargeText } = useAppTheme();
   const session = useBreathingSession(plan);
-  return session.status === 'ended' ? (
-    <FinishedSession plan={plan} session={session} onRestart={onRestart} />
-  ) : (
-    <ActiveSession plan={plan} session={session} />
+  const hasEnded = session.status === 'ended';
+  const Content = hasEnded ? SessionSummary : PhaseGuide;
+  return (
+    <Screen
+      title={isLargeText ? null : plan.technique.title}
+      exitKind="close"
+      action={<SpokenCuesButton />}
+      background={
+        <Gradient
+          colors={PLAYER_COLORS.gradient}
+          style={StyleSheet.absoluteFill}
+        />
+      }
+      scrollKey={hasEnded}
+      isFooterPinned
+      footer={
+        <PlayerControls
+          session={session}
+          isRescue={plan.isRescue}
+          onRestart={onRestart}
+        />
+      }
+    >
+      <Content plan={plan} session={session} />
+    </Screen>
   );
 }
 

@@ -3,21 +3,35 @@ import { SPACING } from '../../config/layout';
 import { useAppTheme } from '../../context/ThemeContext';
 import { usePacerMotion } from '../../hooks/usePacerMotion';
 import { usePlayerLayout } from '../../hooks/usePlayerLayout';
-import { formatSessionProgress } from '../../utils/formatBreathing';
+import { useSessionCue } from '../../hooks/useSessionCue';
+import { listProgressLabels } from '../../utils/formatBreathing';
 import { AppText } from '../common/AppText';
 import { Pacer } from './Pacer';
 import { PLAYER_COLORS } from './playerColors';
 
+const HAPTIC_PATTERNS = {
+  inhale: 'inhale',
+  exhale: 'exhale',
+  rest: 'selection',
+};
 const PAUSED_TEXT = {
   instruction: 'Paused',
   detail: 'Resume when you are ready',
 };
 
-/** The instruction, the pacer, the count and the session's progress. */
-export function PhaseGuide({ plan, position, elapsedMs, isRunning }) {
+/** The running or paused session. Text, picture, voice and haptics all follow one position. */
+export function PhaseGuide({ plan, session: { status, elapsedMs } }) {
   const { isLargeText } = useAppTheme();
   const layout = usePlayerLayout();
+  const isRunning = status === 'running';
+  const position = getSessionPosition(plan, elapsedMs);
   const motion = usePacerMotion({ position, elapsedMs, isRunning });
+  useSessionCue({
+    cueId: isRunning ? position.phaseStartMs : null,
+    text: position.phase.cue,
+    hapticPattern: HAPTIC_PATTERNS[position.phase.kind],
+  });
+
   const { countsSteps } = plan.technique;
   const { instruction, detail } = isRunning ? position.phase : PAUSED_TEXT;
   const detailText = (
@@ -68,7 +82,7 @@ export function PhaseGuide({ plan, position, elapsedMs, isRunning }) {
         color={PLAYER_COLORS.progressText}
         align="center"
       >
-        {formatSessionProgress(plan, position)}
+        {listProgressLabels(plan, position).join(isLargeText ? '\n' : ' · ')}
       </AppText>
     </View>
   );

@@ -1,50 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { ThemeScope, useAppTheme } from '../../context/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRepeatTapGuard } from '../../hooks/useRepeatTapGuard';
 import { Button } from '../common/Button';
 import { Grid } from '../common/Grid';
-import { PlayerHelpButton } from './PlayerHelpButton';
+import { RouteButton } from '../help/RouteButton';
 
 // "Resume" fits half of the row while the text scale is at most windowWidth / this value.
 const WINDOW_WIDTH_PER_TEXT_SCALE = 215;
 
-export function PlayerControls({ session, isRescue }) {
-  const { isLargeText, windowWidth } = useAppTheme();
+function PauseAndStopButtons({ session }) {
   const acceptTap = useRepeatTapGuard();
   const isPaused = session.status === 'paused';
+  const togglePause = isPaused ? session.resumeSession : session.pauseSession;
   useAnnouncement(isPaused ? 'Paused' : null);
+  return (
+    <Grid largeTextColumnCount={2}>
+      <Button
+        label={isPaused ? 'Resume' : 'Pause'}
+        icon={isPaused ? 'play' : 'pause'}
+        onPress={() => acceptTap() && togglePause()}
+        style={styles.fillRowHeight}
+      />
+      <Button
+        label="Stop"
+        icon="stop"
+        variant="outlined"
+        onPress={session.stopSession}
+      />
+    </Grid>
+  );
+}
 
-  function handlePauseToggle() {
-    if (!acceptTap()) {
-      return;
-    }
-    if (isPaused) {
-      session.resumeSession();
-    } else {
-      session.pauseSession();
-    }
-  }
+function AgainAndDoneButtons({ onRestart }) {
+  const navigation = useNavigation();
+  return (
+    <Grid largeTextColumnCount={2}>
+      <Button
+        label="Again"
+        icon="replay"
+        variant="outlined"
+        onPress={onRestart}
+      />
+      <Button
+        label="Done"
+        icon="check"
+        onPress={() => navigation.goBack()}
+        style={styles.fillRowHeight}
+      />
+    </Grid>
+  );
+}
 
+/** Get Help keeps its position in every state, in the light scheme so that it stands out. */
+export function PlayerControls({ session, isRescue, onRestart }) {
+  const { isLargeText, windowWidth } = useAppTheme();
   return (
     <ThemeScope maxTextScale={windowWidth / WINDOW_WIDTH_PER_TEXT_SCALE}>
-      <Grid largeTextColumnCount={2}>
-        <Button
-          label={isPaused ? 'Resume' : 'Pause'}
-          icon={isPaused ? 'play' : 'pause'}
-          onPress={handlePauseToggle}
-          style={styles.fillRowHeight}
+      {session.status === 'ended' ? (
+        <AgainAndDoneButtons onRestart={onRestart} />
+      ) : (
+        <PauseAndStopButtons session={session} />
+      )}
+      <ThemeScope colorScheme="light">
+        <RouteButton
+          routeName="GetHelp"
+          label={isRescue && !isLargeText ? 'Not easing? Get help' : 'Get help'}
+          icon="lifebuoy"
+          variant="dangerTonal"
         />
-        <Button
-          label="Stop"
-          icon="stop"
-          variant="outlined"
-          onPress={session.stopSession}
-        />
-      </Grid>
-      <PlayerHelpButton
-        label={isRescue && !isLargeText ? 'Not easing? Get help' : 'Get help'}
-      />
+      </ThemeScope>
     </ThemeScope>
   );
 }

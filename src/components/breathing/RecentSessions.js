@@ -1,10 +1,6 @@
 import { useState } from 'react';
-import { useRecordAction } from '../../hooks/useRecordAction';
-import {
-  useDeleteBreathingSessionMutation,
-  useListRecentBreathingSessionsQuery,
-  useSaveBreathingSessionMutation,
-} from '../../store/breathingApi';
+import { useDeleteSession } from '../../hooks/useDeleteSession';
+import { useListRecentBreathingSessionsQuery } from '../../store/breathingApi';
 import { Button } from '../common/Button';
 import { ListCard } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
@@ -26,22 +22,11 @@ function NoSessions() {
   );
 }
 
-/** The newest sessions. The rows share one repeat-tap guard, so a double tap deletes only one. */
 export function RecentSessions() {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   // The extra row shows whether older sessions exist.
   const query = useListRecentBreathingSessionsQuery(visibleCount + 1);
-  const [deleteSession] = useDeleteBreathingSessionMutation();
-  const [saveSession] = useSaveBreathingSessionMutation();
-  const recordAction = useRecordAction();
-
-  function handleDelete(session) {
-    recordAction({
-      write: () => deleteSession(session.id).unwrap(),
-      message: 'Session deleted.',
-      undo: () => saveSession(session).unwrap(),
-    });
-  }
+  const deleteSession = useDeleteSession();
 
   function renderSessions(sessions) {
     if (sessions.length === 0) {
@@ -54,7 +39,7 @@ export function RecentSessions() {
             <SessionRow
               key={session.id}
               session={session}
-              onDelete={() => handleDelete(session)}
+              onDelete={() => deleteSession(session)}
             />
           ))}
         </ListCard>

@@ -48,7 +48,7 @@ export const HUFF_COUGH = {
       title: 'Huff',
       repeatCount: 2,
       phases: [
-        createInhalePhase(3, 'Breathe in', 'A medium breath, ready to huff'),
+        createInhalePhase(3, 'Breathe in', 'Just a medium breath'),
         createExhalePhase(2, 'Huff', 'Mouth open, as if to fog a mirror'),
       ],
     },

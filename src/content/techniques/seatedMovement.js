@@ -30,7 +30,7 @@ export const SEATED_MOVEMENT = {
   icon: 'seat',
   tone: 'red',
   summary:
-    'Six easy moves, from your shoulders to your toes. If you are not active now, ask your clinician first.',
+    'Six easy moves, from your shoulders to your toes. Wait an hour after a meal. If you are not active now, ask your clinician first.',
   posture:
     'Sit tall on a steady chair with no wheels or arms. Keep your feet flat.',
   steps: [
@@ -54,7 +54,7 @@ export const SEATED_MOVEMENT = {
       'Let your arms hang loose',
       [
         ['inhale', 'Shoulders up', 1],
-        ['exhale', 'Roll them back', 0],
+        ['exhale', 'Roll back', 0],
       ],
     ),
     createMovementStage(
@@ -114,7 +114,7 @@ export const SEATED_MOVEMENT = {
   reviewedOn: null,
   sourceIds: ['HSE', 'NIH', 'MLML', 'LW2'],
   statementsToVerify: [
-    'Shoulder rolls and neck turns suit people with COPD, who should stay able to talk (secondary source).',
+    'Shoulder rolls and neck turns suit people with COPD, who should stay able to talk and wait an hour after a meal (secondary source).',
     'Never hold the breath, and breathe out on effort (secondary source). The pairing of each motion with a breath is a product choice.',
     'Positions are not held, sides alternate, and toe lifts keep the heels on the floor: adaptations of the general exercises in the source.',
     'Use oxygen as prescribed; chest pain is an emergency (unverified).',

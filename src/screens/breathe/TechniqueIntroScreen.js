@@ -33,6 +33,7 @@ export function TechniqueIntroScreen({ navigation, route }) {
         'When to stop.',
         ...whenToStop,
       ].join(' ')}
+      isFooterPinned
       footer={
         <Button
           label={`Start, ${durationText}`}
