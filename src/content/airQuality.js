@@ -12,7 +12,7 @@ export const AQI_CATEGORY_TEXT = {
   sensitive: {
     name: 'Unhealthy for Sensitive Groups',
     guidance:
-      'This includes people with lung disease. Cut back on long or hard activity outside, and rest more often.',
+      'People with lung disease are a sensitive group. Cut back on long or hard activity outside, and rest more often.',
   },
   unhealthy: {
     name: 'Unhealthy',
@@ -28,6 +28,8 @@ export const AQI_CATEGORY_TEXT = {
   },
 };
 
+export const AQI_GUIDE = { sourceIds: ['EPA'], statementsToVerify: [] };
+
 export const POLLUTANT_NAMES = new Map([
   ['PM2.5', 'Fine particles (PM2.5)'],
   ['PM10', 'Coarse dust (PM10)'],
@@ -35,9 +37,9 @@ export const POLLUTANT_NAMES = new Map([
 ]);
 
 /**
- * Each reason for having no current reading. `remedy` is 'retry', 'editLocation', 'allowLocation'
- * or null. `shortLabel` stands in for a reading on the Today chip and the My COPD tile.
- * `staleTitle` replaces `title` above a cached reading.
+ * Each reason for having no current reading. `staleTitle` replaces `title` above a cached reading,
+ * and `shortLabel` replaces a reading on the Today chip and the My COPD tile. `locationAction` is
+ * set when the user must change the location or its permission.
  */
 export const AIR_PROBLEMS = {
   offline: {
@@ -47,7 +49,7 @@ export const AIR_PROBLEMS = {
     message:
       'You are offline. The app will check again when you are back online.',
     shortLabel: 'Offline',
-    remedy: 'retry',
+    canRetry: true,
   },
   failed: {
     icon: 'cloud-alert',
@@ -55,7 +57,7 @@ export const AIR_PROBLEMS = {
     staleTitle: 'No new reading',
     message: 'The app could not reach AirNow. Try again in a few minutes.',
     shortLabel: 'Unavailable',
-    remedy: 'retry',
+    canRetry: true,
   },
   noApiKey: {
     icon: 'cloud-off-outline',
@@ -63,7 +65,6 @@ export const AIR_PROBLEMS = {
     message:
       'This copy of the app is not set up to get air readings. You can find them at AirNow.gov.',
     shortLabel: 'Unavailable',
-    remedy: null,
   },
   noLocation: {
     icon: 'map-marker-plus',
@@ -71,14 +72,14 @@ export const AIR_PROBLEMS = {
     message:
       'Add a ZIP code or use your location. Readings cover the United States only.',
     shortLabel: 'Add your area',
-    remedy: 'editLocation',
+    locationAction: 'editLocation',
   },
   locationDenied: {
     icon: 'map-marker-off',
     title: 'Location is turned off',
     message: 'Let Meadowlark use your location, or enter a US ZIP code.',
     shortLabel: 'Location is off',
-    remedy: 'allowLocation',
+    locationAction: 'allowLocation',
   },
   locationUnavailable: {
     icon: 'map-marker-question',
@@ -86,14 +87,14 @@ export const AIR_PROBLEMS = {
     message:
       'Check that location is on for this phone, or enter a US ZIP code.',
     shortLabel: 'No location',
-    remedy: 'retry',
+    canRetry: true,
   },
   invalidZip: {
     icon: 'map-marker-alert',
     title: 'Check your ZIP code',
     message: 'AirNow does not know this ZIP code. Check each digit.',
     shortLabel: 'Check your ZIP',
-    remedy: 'editLocation',
+    locationAction: 'editLocation',
   },
   noCoverage: {
     icon: 'map-search',
@@ -101,6 +102,7 @@ export const AIR_PROBLEMS = {
     message:
       'AirNow covers places in the United States that are near an air monitor. Try the ZIP code of a larger town near you.',
     shortLabel: 'No readings',
-    remedy: 'editLocation',
+    canRetry: true,
+    locationAction: 'editLocation',
   },
 };

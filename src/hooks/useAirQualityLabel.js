@@ -1,15 +1,12 @@
 import { getAqiText } from '../utils/formatAirReading';
 import { useAirQuality } from './useAirQuality';
 
-const LOCATION_REMEDIES = ['editLocation', 'allowLocation'];
-
 /** Returns `{ aqi, label, detail }`. `detail` is the "as of" text of a stale reading, or null. */
 export function useAirQualitySummary() {
   const { reading, observedTimeText, problem, isOtherLocation, isStale } =
     useAirQuality();
   // Another area's reading must not hide a problem that only the user can resolve.
-  const needsLocation =
-    isOtherLocation && LOCATION_REMEDIES.includes(problem?.remedy);
+  const needsLocation = isOtherLocation && Boolean(problem?.locationAction);
   if (!reading || needsLocation) {
     return {
       aqi: null,

@@ -9,7 +9,7 @@ function describeLocation({ zip, useLocation }, locationKey) {
   }
   return zip !== null && locationKey === zip
     ? `Using ZIP code ${zip}, since your location is not available`
-    : 'Using your location';
+    : 'Set to use your location';
 }
 
 /** Names the location of the latest lookup, `locationKey`, and opens its editor. */

@@ -9,7 +9,14 @@ import { MascotWithSign } from '../illustrations/MascotWithSign';
 export function AirProblem({ problem, hasReading, onRetry }) {
   const navigation = useNavigation();
   const { links, location } = useServices();
-  const { icon, title, staleTitle = title, message, remedy } = problem;
+  const {
+    icon,
+    title,
+    staleTitle = title,
+    message,
+    locationAction,
+    canRetry,
+  } = problem;
 
   async function handleAllowLocation() {
     if (await location.requestPermission()) {
@@ -34,7 +41,7 @@ export function AirProblem({ problem, hasReading, onRetry }) {
         onPress={() => navigation.navigate('AirLocation')}
       />
     ),
-  }[remedy];
+  }[locationAction];
 
   if (hasReading) {
     return (
@@ -50,8 +57,13 @@ export function AirProblem({ problem, hasReading, onRetry }) {
       message={message}
     >
       {locationButton}
-      {remedy === 'retry' && (
-        <Button label="Retry" icon="refresh" onPress={onRetry} />
+      {canRetry && (
+        <Button
+          label="Retry"
+          icon="refresh"
+          variant={locationButton ? 'tonal' : 'primary'}
+          onPress={onRetry}
+        />
       )}
     </EmptyState>
   );

@@ -1,3 +1,4 @@
+import { AQI_GUIDE } from '../../content/airQuality';
 import { AQI_CATEGORIES } from '../../domain/airQuality';
 import {
   formatAirCredit,
@@ -8,6 +9,7 @@ import { AppText } from '../common/AppText';
 import { Card, ListCard } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
+import { SourceList } from '../common/SourceList';
 import { ValueRow } from '../common/ValueRow';
 import { AqiMark } from './AqiMark';
 
@@ -44,7 +46,9 @@ export function AirReadingDetails({ reading }) {
           />
         ))}
       </Card>
+      <SectionHeader title="Sources" />
       <AppText variant="secondary">{formatAirCredit(reading)}</AppText>
+      <SourceList sourceIds={AQI_GUIDE.sourceIds} />
     </>
   );
 }

@@ -1,20 +1,18 @@
+import {
+  AirGuidance,
+  describeAirGuidance,
+} from '../../components/airQuality/AirGuidance';
 import { AirLocationRow } from '../../components/airQuality/AirLocationRow';
 import { AirProblem } from '../../components/airQuality/AirProblem';
 import { AirReadingCard } from '../../components/airQuality/AirReadingCard';
 import { AirReadingDetails } from '../../components/airQuality/AirReadingDetails';
-import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { MascotMessage } from '../../components/common/MascotMessage';
-import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { Skeleton } from '../../components/common/Skeleton';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { useAirQuality } from '../../hooks/useAirQuality';
 import { getAqiText } from '../../utils/formatAirReading';
-
-const GUIDANCE_TITLE = 'EPA guidance for lung disease';
-const PLAN_REMINDER =
-  'Follow your action plan. Contact your clinician if your breathing changes.';
 
 function formatTimeLabel({ reading, observedTimeText, isStale }) {
   return [
@@ -27,17 +25,16 @@ function formatTimeLabel({ reading, observedTimeText, isStale }) {
 }
 
 function formatListenText(airQuality) {
-  const { problem, reading } = airQuality;
+  const { problem, reading, isStale } = airQuality;
   if (!reading) {
     return problem && `${problem.title}. ${problem.message}`;
   }
-  const { name, guidance } = getAqiText(reading.aqi);
+  const { name } = getAqiText(reading.aqi);
   return [
     problem?.message,
     `${reading.reportingArea}. ${formatTimeLabel(airQuality)}.`,
     `The Air Quality Index is ${reading.aqi}: ${name}.`,
-    `${GUIDANCE_TITLE}: ${guidance}`,
-    PLAN_REMINDER,
+    describeAirGuidance(reading.aqi, isStale),
   ]
     .filter(Boolean)
     .join(' ');
@@ -68,7 +65,7 @@ export function AirQualityScreen() {
       onPress={handleRefresh}
     />
   );
-  const canRefresh = reading && (!problem || problem.remedy === 'retry');
+  const canRefresh = reading && (!problem || problem.canRetry);
   return (
     <Screen
       title="Air Quality"
@@ -94,13 +91,7 @@ export function AirQualityScreen() {
             reading={reading}
             timeLabel={formatTimeLabel(airQuality)}
           />
-          <Notice
-            icon="lungs"
-            title={GUIDANCE_TITLE}
-            message={getAqiText(reading.aqi).guidance}
-          >
-            <AppText variant="secondary">{PLAN_REMINDER}</AppText>
-          </Notice>
+          <AirGuidance aqi={reading.aqi} isStale={airQuality.isStale} />
         </>
       )}
       <AirLocationRow locationKey={locationKey} />
