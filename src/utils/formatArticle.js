@@ -21,7 +21,6 @@ export function formatReviewNote(reviewedOn) {
 export function formatArticleText(article) {
   return [
     article.title,
-    article.summary,
     formatReviewNote(article.reviewedOn),
     KEY_POINTS_HEADING,
     ...article.keyPoints,

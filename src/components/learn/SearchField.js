@@ -14,7 +14,7 @@ export function SearchField({ query, onChange }) {
           label="Search articles"
           isLabelHidden
           placeholder={isLargeText ? 'Search' : 'Search articles'}
-          icon="magnify"
+          icon={isLargeText ? null : 'magnify'}
           value={query}
           onChange={onChange}
           autoCapitalize="none"

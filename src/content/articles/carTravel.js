@@ -6,12 +6,12 @@ export const CAR_TRAVEL = {
   keyPoints: [
     'Keep oxygen tanks upright, cool and out of the trunk.',
     'No one may smoke in the car.',
-    'Plan your stops before you set off.',
+    'Plan your stops before you head out.',
   ],
   body: `
 A car lets you travel at your own speed. You choose when to leave, when to stop and what to bring. The same few habits work for a long drive or for lunch across town.
 
-## Before you set off
+## Before you head out
 
 Check the weather and the air quality, both at home and where you are going. On a hot day, travel early or late. On a cold day, wear layers and bring a scarf for your nose and mouth.
 

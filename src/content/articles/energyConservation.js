@@ -25,7 +25,7 @@ Lay out your clothes first, then sit down to dress. Loose clothes and slip-on sh
 
 ## In the kitchen
 
-Sit to chop, mix and wash up. Store the things you use most between waist and shoulder height. Slide a pot along the counter, so you do not have to lift it.
+Sit to chop, mix and do dishes. Store the things you use most between waist and shoulder height. Slide a pot along the counter, so you do not have to lift it.
 
 ## Around the house
 

@@ -30,7 +30,7 @@ Try about five of each, at least twice a week. Build up slowly. The Breathe & Mo
 
 Breathe in through your nose for two steps. Breathe out through pursed lips for four. If that does not suit you, try one step in and three steps out. What matters is that the breath out is longer.
 
-Plan your rests before you set off. A route with a bench is a good route.
+Plan your rests before you head out. A route with a bench is a good route.
 
 On stairs, hold the rail. Breathe in while you stand still, and climb as you breathe out. **Never hold your breath when you make an effort.**
 

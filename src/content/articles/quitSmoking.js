@@ -35,7 +35,7 @@ Ask your clinician about medicine to help you quit. Coaching and medicine work b
 
 ## The first weeks
 
-You may feel cross or anxious for a while. You may gain some weight. Be kind to yourself, and tell your coach or clinician what is hard.
+You may feel cranky or anxious for a while. You may gain some weight. Be kind to yourself, and tell your coach or clinician what is hard.
 
 If your cough or breathing gets worse, do not assume that your lungs are just clearing out. Follow your action plan and call your clinician.
 

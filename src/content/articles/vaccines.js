@@ -27,7 +27,7 @@ Write down the name and date of each shot. Keep the record with your medicine li
 ## Everyday habits
 
 - Wash your hands with soap when you get home and before you eat.
-- Carry hand gel for times when there is no sink.
+- Carry hand sanitizer for times when there is no sink.
 - Try not to touch your eyes, nose and mouth.
 - Stay away from crowds in flu season. Shop at quiet times, or have things brought to you.
 
@@ -51,7 +51,7 @@ Do not wait for it to pass. Take out your action plan and call your clinician ea
   statementsToVerify: [
     'Pneumococcal and RSV vaccines belong on the list (secondary sources)',
     'Tdap and shingles vaccines belong on the list (no source)',
-    'The vaccine descriptions, hand gel, not touching the face, and putting off sick visitors (general knowledge)',
+    'The vaccine descriptions, hand sanitizer, not touching the face, and putting off sick visitors (general knowledge)',
   ],
   reviewedOn: null,
 };

@@ -55,7 +55,7 @@ function Walker() {
       />
       <Stroke d="M116 25v1" color={PALETTE.ink} width={3.5} />
       <Stroke d="M111 34q3 3 7 1" color={PALETTE.ink} width={2} />
-      <Circle cx={123} cy={29} r={3} fill={PALETTE.darkSkin} />
+      <Circle cx={122.5} cy={29} r={2.5} fill={PALETTE.darkSkin} />
     </>
   );
 }
