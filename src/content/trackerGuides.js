@@ -31,7 +31,7 @@ export const OXIMETER_GUIDE = {
 
 export const QUIT_GUIDE = {
   title: 'Quitting with COPD',
-  body: 'Quitting does not undo lung damage. It is the best way to slow COPD down. The timeline is about people who quit in general, so yours may differ. If your cough or breathing gets worse, contact your clinician.',
+  body: 'Quitting does not undo lung damage, but it is the best way to slow COPD down. The timeline is about people who quit in general, so yours may differ. If your cough or breathing gets worse, contact your clinician.',
   oxygenWarningTitle: 'Never smoke near oxygen',
   oxygenWarning:
     'Oxygen makes fire burn fast. Do not let anyone smoke or vape near it.',

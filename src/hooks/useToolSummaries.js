@@ -70,7 +70,7 @@ export function useToolSummaries() {
       entry =>
         appendDate(
           SPUTUM_COLOR_LABELS[entry.color] +
-            (entry.blood ? ', with blood' : ''),
+            (entry.blood ? ', with blood' : ' mucus'),
           entry,
         ),
       'No entries yet',

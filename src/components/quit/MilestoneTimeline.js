@@ -25,6 +25,11 @@ const STATUS_STYLES = {
     textRole: 'warning',
     lineRole: 'divider',
   },
+  undated: {
+    icon: 'leaf-circle-outline',
+    iconRole: 'primary',
+    lineRole: 'divider',
+  },
   upcoming: {
     label: 'Upcoming',
     icon: 'circle-outline',
@@ -37,7 +42,7 @@ const STATUS_STYLES = {
 function MilestoneItem({ milestone, status, dateText }) {
   const { colors, isLargeText } = useAppTheme();
   const { label, icon, iconRole, textRole, lineRole } =
-    STATUS_STYLES[status ?? 'upcoming'];
+    STATUS_STYLES[status ?? 'undated'];
   const isLast = milestone.index === MILESTONES.length;
   return (
     <View accessible role="listitem" style={!isLargeText && styles.row}>

@@ -1,11 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { MILESTONES } from '../../content/milestones';
 import { QUIT_GUIDE } from '../../content/trackerGuides';
-import { ThemeScope } from '../../context/ThemeContext';
+import { ThemeScope, useAppTheme } from '../../context/ThemeContext';
 import { getLocalDate } from '../../domain/dates';
 import { formatDate } from '../../utils/formatDate';
 import { formatDurationParts, formatQuitStatus } from '../../utils/formatQuit';
 import { AppText } from '../common/AppText';
 import { Banner } from '../common/Banner';
+import { Button } from '../common/Button';
 import { ScreenHeader } from '../common/ScreenHeader';
 
 // The header's title shares its row with two buttons.
@@ -59,6 +61,8 @@ function getListenText(quitState, now) {
 
 /** The Quit Smoking header, with the live counter once the quit date has passed. */
 export function QuitBanner({ quitState, progress, now }) {
+  const navigation = useNavigation();
+  const { isLargeText } = useAppTheme();
   return (
     <Banner
       header={
@@ -71,6 +75,15 @@ export function QuitBanner({ quitState, progress, now }) {
       }
       meadowHeight={116}
       {...getBannerProps({ quitState, progress, now })}
-    />
+    >
+      {quitState && !isLargeText && (
+        <Button
+          label="Change date"
+          icon="pencil-outline"
+          variant="surface"
+          onPress={() => navigation.navigate('QuitForm')}
+        />
+      )}
+    </Banner>
   );
 }

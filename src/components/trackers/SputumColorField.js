@@ -10,10 +10,13 @@ import { Touchable } from '../common/Touchable';
 import { FieldFrame } from '../forms/FieldFrame';
 import { SputumSwatch } from './SputumSwatch';
 
-const CHOICE_WIDTH_EM = 3.6;
+const CHOICE_WIDTH_EM = 3.5;
+// Below this window width the five choices wrap, at most three to a row.
+const MIN_SINGLE_ROW_WIDTH_EM = 22;
 
 function ColorChoice({ color, isSelected, onPress }) {
-  const { colors, fonts } = useAppTheme();
+  const { colors, fonts, windowWidth } = useAppTheme();
+  const { fontSize } = fonts.secondaryStrong;
   const label = SPUTUM_COLOR_LABELS[color];
   return (
     <Touchable
@@ -23,8 +26,10 @@ function ColorChoice({ color, isSelected, onPress }) {
       onPress={onPress}
       style={[
         styles.choice,
+        windowWidth / fontSize < MIN_SINGLE_ROW_WIDTH_EM &&
+          styles.wrappedChoice,
         {
-          flexBasis: fonts.secondaryStrong.fontSize * CHOICE_WIDTH_EM,
+          minWidth: fontSize * CHOICE_WIDTH_EM,
           backgroundColor: isSelected ? colors.primary : colors.surface,
           borderColor: isSelected ? colors.primary : colors.outline,
         },
@@ -76,6 +81,7 @@ export function SputumColorField({ label, hint, value, onChange }) {
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   choice: {
+    flexBasis: 0,
     flexGrow: 1,
     alignItems: 'center',
     gap: SPACING.xs,
@@ -83,6 +89,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADIUS.control,
   },
+  wrappedChoice: { flexBasis: '30%' },
   check: {
     position: 'absolute',
     right: -2,

@@ -5,9 +5,13 @@ import { Grid } from '../../components/common/Grid';
 import { ListRow } from '../../components/common/ListRow';
 import { Tile } from '../../components/common/Tile';
 import { TrafficLight } from '../../components/illustrations/TrafficLight';
+import { useAppTheme } from '../../context/ThemeContext';
 import { useToolSummaries } from '../../hooks/useToolSummaries';
 
-const TILES_BY_ROUTE = {
+// Below this window width, the longest title word does not fit a half-width tile.
+const MIN_GRID_WIDTH_EM = 18.5;
+
+const TOOLS_BY_ROUTE = {
   Readings: { title: 'Oxygen & Symptoms', icon: 'heart-pulse', tone: 'blue' },
   SputumLog: { title: 'Sputum Log', icon: 'water-outline', tone: 'amber' },
   AppointmentPrep: {
@@ -27,6 +31,10 @@ const TILES_BY_ROUTE = {
 };
 
 function ToolLinks({ navigation }) {
+  const { fonts, windowWidth } = useAppTheme();
+  const hasRoomForGrid = windowWidth / fonts.body.fontSize >= MIN_GRID_WIDTH_EM;
+  const ToolGroup = hasRoomForGrid ? Grid : ListCard;
+  const ToolLink = hasRoomForGrid ? Tile : ListRow;
   const summaries = useToolSummaries();
   const getLinkProps = routeName => ({
     subtitle: summaries[routeName],
@@ -41,11 +49,11 @@ function ToolLinks({ navigation }) {
           {...getLinkProps('ActionPlan')}
         />
       </ListCard>
-      <Grid>
-        {Object.entries(TILES_BY_ROUTE).map(([routeName, tile]) => (
-          <Tile key={routeName} {...tile} {...getLinkProps(routeName)} />
+      <ToolGroup>
+        {Object.entries(TOOLS_BY_ROUTE).map(([routeName, tool]) => (
+          <ToolLink key={routeName} {...tool} {...getLinkProps(routeName)} />
         ))}
-      </Grid>
+      </ToolGroup>
       <ListCard>
         <ListRow
           icon="card-account-details-outline"
