@@ -5,7 +5,7 @@ import { Screen } from '../common/Screen';
 import { SectionHeader } from '../common/SectionHeader';
 import { DeviceGrid } from './DeviceGrid';
 
-const COLOR_HINT = 'Go by the shape. Yours may be another color.';
+const COLOR_HINT = 'Go by the shape. Colors can differ.';
 
 /** A page that asks `question` and offers `devices` by picture, below `children`. */
 export function DeviceChooser({ question, devices, children }) {

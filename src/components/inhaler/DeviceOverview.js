@@ -8,6 +8,7 @@ import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { Screen } from '../common/Screen';
 import { InhalerPortrait } from '../illustrations/inhalers/InhalerPortrait';
+import { ReviewNote } from '../learn/ReviewNote';
 import { TopicLinks } from './TopicLinks';
 
 /** The first page of a device's coach. */
@@ -45,7 +46,7 @@ export function DeviceOverview({ device }) {
         <AppText variant="heading" isHeading>
           {device.title}
         </AppText>
-        <AppText variant="secondary">{reviewNote}</AppText>
+        <ReviewNote reviewedOn={device.reviewedOn} />
       </View>
       <AppText>{introduction}</AppText>
       <TopicLinks device={device} />

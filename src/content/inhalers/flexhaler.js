@@ -50,7 +50,7 @@ export const FLEXHALER = {
   ],
   topics: {
     priming: {
-      title: 'Priming',
+      title: 'Priming: get it ready',
       items: [
         'Priming gets a new inhaler ready. Do it only when the inhaler is new.',
         'Take off the cover and hold it upright. Twist the grip fully one way, then back.',

@@ -17,19 +17,19 @@ export const RINSE_STEP = {
 export const REPEAT_STEP = {
   id: 'repeat',
   title: 'Another puff?',
-  text: 'Repeat the steps only if you were prescribed another puff.',
+  text: 'Repeat the steps only if you were prescribed another puff. If not, tap Next.',
   repeatFromStepId: 'load',
 };
 
 export const WAIT_AND_REPEAT_STEP = {
   ...REPEAT_STEP,
-  text: 'If you were prescribed another puff, wait 1 minute first.',
+  text: 'If you were prescribed another puff, wait 1 minute and repeat the steps. If not, tap Next.',
   timer: { kind: 'wait', durationSeconds: 60 },
   repeatFromStepId: 'shake',
 };
 
 export const METERED_DOSE_PRIMING = {
-  title: 'Priming',
+  title: 'Priming: get it ready',
   items: [
     'Priming means spraying into the air, away from your face, to get the inhaler ready.',
     'Prime it when it is new, when you drop it, or after 1 to 2 weeks without use.',

@@ -53,7 +53,7 @@ export const SOFT_MIST = {
   ],
   topics: {
     priming: {
-      title: 'Priming',
+      title: 'Priming: get it ready',
       items: [
         'With a new inhaler, take off the clear base. Push the cartridge in against a firm surface. Put the base back on.',
         'Turn the base and open the cap. Point it at the floor, press the button, and shut the cap.',

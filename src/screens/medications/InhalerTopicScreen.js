@@ -49,6 +49,11 @@ export function InhalerTopicScreen({ navigation, route }) {
       }
     >
       <InhalerDrawing deviceId={deviceId} sceneId={TOPIC_SCENE_IDS[topicId]} />
+      {topicId === 'mistakes' && (
+        <AppText variant="secondary" align="center">
+          The picture shows the right way.
+        </AppText>
+      )}
       <AppText variant="heading" isHeading>
         {topic.title}
       </AppText>

@@ -29,6 +29,15 @@ function createStepState(name, deviceId, stepIndex, elapsedSeconds) {
 }
 
 module.exports = [
+  {
+    name: 'inhaler-device-field',
+    query: createQuery('MedicationForm'),
+    async prepare(page) {
+      for (const name of ['Inhaler', 'Dry-powder multi-dose', 'Ellipta']) {
+        await page.getByRole('radio', { name, exact: true }).click();
+      }
+    },
+  },
   { name: 'inhaler-chooser', query: { screen: 'InhalerCoach' } },
   { name: 'inhaler-chooser-empty', query: createQuery('InhalerCoach') },
   {

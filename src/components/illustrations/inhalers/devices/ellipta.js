@@ -92,16 +92,16 @@ export const ELLIPTA_SCENES = {
       <SealScene>
         <HeldEllipta />
       </SealScene>
-      <Stroke d="M90 70l40 72" color={RED} width={3} />
+      <Stroke d="M128 66l14 78" color={RED} width={3} />
       <Circle
-        cx={136}
-        cy={153}
+        cx={143}
+        cy={157}
         r={13}
         fill="none"
         stroke={RED}
         strokeWidth={3}
       />
-      <Inset x={76} y={44} scale={0.88} isProhibited>
+      <Inset x={122} y={40} scale={0.8} isProhibited>
         <Rect x={-28} y={-22} width={56} height={32} rx={8} {...GRAY_PAINT} />
         <Stroke d="M-18-14V2M-6-14V2M6-14V2M18-14V2" color={INK} width={5} />
         <Finger d="M-16 23-8 4" />

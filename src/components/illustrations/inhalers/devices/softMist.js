@@ -43,7 +43,7 @@ function Respimat({ capAngle = 0, ...transform }) {
         height={24}
         rx={7}
         {...GRAY_PAINT}
-        fill={INK}
+        fill={GRAY.shade}
       />
       <Path d="M-24 16v-62l7-10 2-24h30l2 24 7 10v62z" {...GRAY_PAINT} />
       <Stroke d="M0-58v8" color={INK} width={6} />

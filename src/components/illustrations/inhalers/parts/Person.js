@@ -4,7 +4,7 @@ import { HAIR, INK, LIPS, LUNG, PAPER, SKIN, SWEATER, WHITE } from '../palette';
 import { Transform } from './shapes';
 
 const MOUTH_PATHS = {
-  closed: 'M0-4q5 2 15 0Q11 5 2 5-2 3 1 0q-3-2-1-4z',
+  closed: 'M0-2q7 1 14-2Q10 4 1 3-1 1 0-2z',
   pursed: 'M7 0Q1-9-4-6q-3 4 6 6-9 2-6 6Q1 9 7 0z',
   sealed: 'M9 0Q5-10-2-10q-4 2 0 4 6 2 6 6t-5 6q-3 3 2 4Q6 9 9 0z',
 };
@@ -49,7 +49,7 @@ export function Head({ mouth, isEyeClosed = false, ...transform }) {
         fill={SKIN.base}
       />
       <Path
-        d="M5-66C-2-84 22-94 48-91c30 3 46 24 42 50-2 18-10 30-23 35-7-6-9-17-17-24-8-6-11-16-11-30-12 2-25 0-34-6z"
+        d="M5-66C-2-84 22-94 48-91c30 3 46 24 42 50-2 18-10 30-23 35-7-6-9-17-17-24C40-36 38-48 34-60c-10 1-21-1-29-6z"
         fill={HAIR.base}
         stroke={HAIR.shade}
         strokeWidth={2}
