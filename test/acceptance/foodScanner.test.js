@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { saveFoodName } from '../../src/database/foodProductRepository';
 import { createTestServices } from '../createTestServices';
 import {
@@ -155,6 +156,26 @@ describe('camera', () => {
       isActive: false,
       isTorchOn: false,
     });
+  });
+
+  test('is removed while the keyboard is visible', async () => {
+    const { camera } = await renderScanner();
+    const keyboardEvent = { endCoordinates: { screenY: 500, height: 344 } };
+    await runAndSettle(() =>
+      DeviceEventEmitter.emit('keyboardDidShow', keyboardEvent),
+    );
+    expect(camera.getViewProps()).toBeNull();
+    await runAndSettle(() =>
+      DeviceEventEmitter.emit('keyboardDidHide', keyboardEvent),
+    );
+    expect(camera.getViewProps().isActive).toBe(true);
+  });
+
+  test('restarts on Retry after a camera error', async () => {
+    const { camera } = await renderScanner();
+    await runAndSettle(() => camera.getViewProps().onError());
+    await pressButton('Retry');
+    expect(camera.getViewProps().isActive).toBe(true);
   });
 
   test('stops in the background', async () => {

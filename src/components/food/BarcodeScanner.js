@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { CAMERA_PROMPTS } from '../../content/food';
 import { useServices } from '../../context/ServicesContext';
 import { useCameraPermission } from '../../hooks/useCameraPermission';
 import { useScanHandler } from '../../hooks/useScanHandler';
@@ -21,58 +22,25 @@ export function BarcodeScanner({ onBarcodeRead }) {
   const { permissionStatus, requestPermission } = useCameraPermission();
   const { scanError, handleCodeScanned } = useScanHandler(onBarcodeRead);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
+  const status =
+    hasCameraFailed && permissionStatus === 'granted'
+      ? 'failed'
+      : permissionStatus;
 
-  if (permissionStatus === 'undetermined') {
+  if (status !== 'granted') {
+    const { icon, title, message, button } = CAMERA_PROMPTS[status];
+    const handlePress = {
+      undetermined: requestPermission,
+      denied: () => links.openAppSettings(),
+      failed: () => setHasCameraFailed(false),
+    }[status];
     return (
       <EmptyState
-        picture={<MascotWithSign icon="barcode-scan" />}
-        title="Scan a food"
-        message="The camera reads the barcode. No picture is saved or sent."
+        picture={<MascotWithSign icon={icon} />}
+        title={title}
+        message={message}
       >
-        <Button
-          label="Use the camera"
-          icon="camera"
-          onPress={requestPermission}
-        />
-      </EmptyState>
-    );
-  }
-  if (permissionStatus === 'denied') {
-    return (
-      <EmptyState
-        picture={<MascotWithSign icon="camera-off" />}
-        title="The camera is turned off"
-        message="Allow it in your phone's settings, or type the barcode below."
-      >
-        <Button
-          label="Open settings"
-          icon="cog"
-          onPress={() => links.openAppSettings()}
-        />
-      </EmptyState>
-    );
-  }
-  if (permissionStatus === 'noCamera') {
-    return (
-      <EmptyState
-        picture={<MascotWithSign icon="camera-off" />}
-        title="No camera found"
-        message="You can still type the barcode below."
-      />
-    );
-  }
-  if (hasCameraFailed) {
-    return (
-      <EmptyState
-        picture={<MascotWithSign icon="camera-off" />}
-        title="The camera stopped"
-        message="Another app may be using it. Try again, or type the barcode below."
-      >
-        <Button
-          label="Retry"
-          icon="refresh"
-          onPress={() => setHasCameraFailed(false)}
-        />
+        {button && <Button {...button} onPress={handlePress} />}
       </EmptyState>
     );
   }

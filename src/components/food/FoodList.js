@@ -8,7 +8,9 @@ import { ListCard } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 
-/** Saved products that open on a tap. With `onDelete`, each also has a delete button. */
+const BASIS_ICONS = { g: 'silverware-fork-knife', ml: 'cup' };
+
+/** Saved products that open on a tap. With `onDelete`, a delete button replaces each icon. */
 export function FoodList({ products, onDelete }) {
   const navigation = useNavigation();
   const { isLargeText } = useAppTheme();
@@ -17,6 +19,8 @@ export function FoodList({ products, onDelete }) {
       {products.map(product => (
         <View key={product.barcode} style={!isLargeText && styles.row}>
           <ListRow
+            icon={onDelete ? null : BASIS_ICONS[product.basisUnit]}
+            tone="violet"
             title={formatFoodName(product)}
             subtitle={product.brand}
             onPress={() =>

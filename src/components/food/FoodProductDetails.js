@@ -29,24 +29,31 @@ function ProductHeading({ product }) {
   const { isLargeText } = useAppTheme();
   const savedDate = formatDate(getLocalDate(product.fetchedAt), useToday());
   return (
-    <View style={styles.heading}>
-      <View style={styles.headingText}>
-        <AppText variant="heading" isHeading>
-          {formatFoodName(product)}
-        </AppText>
-        {Boolean(product.brand) && <AppText>{product.brand}</AppText>}
-        <AppText variant="secondary">{`Barcode ${product.barcode}`}</AppText>
-        <AppText variant="secondary">{`Saved ${savedDate}`}</AppText>
+    <View>
+      <AppText variant="heading" isHeading>
+        {formatFoodName(product)}
+      </AppText>
+      <View style={styles.details}>
+        <View style={styles.detailsText}>
+          {Boolean(product.brand) && <AppText>{product.brand}</AppText>}
+          <AppText variant="secondary">{`Barcode ${product.barcode}`}</AppText>
+          <AppText variant="secondary">{`Saved ${savedDate}`}</AppText>
+        </View>
+        {!isLargeText && <Mascot pose="read" size={80} />}
       </View>
-      {!isLargeText && <Mascot pose="read" size={88} />}
     </View>
   );
 }
 
-function ProviderCredit({ barcode }) {
+function ProductLinks({ barcode }) {
+  const navigation = useNavigation();
   const openUrl = useOpenUrl();
   return (
     <ListCard>
+      <ListRow
+        title="Learn about sodium"
+        onPress={() => navigation.navigate('Article', { articleId: 'sodium' })}
+      />
       <ListRow
         role="link"
         title="Data from Open Food Facts"
@@ -79,7 +86,7 @@ export function FoodProductDetails({ product, onRetry }) {
         <NutrientCard key={section.title} {...section} />
       ))}
       {lookupStatus === 'found' ? (
-        <ProviderCredit barcode={barcode} />
+        <ProductLinks barcode={barcode} />
       ) : (
         <Notice
           title="You typed this name"
@@ -116,6 +123,6 @@ export function FoodProductDetails({ product, onRetry }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
-  headingText: { flex: 1 },
+  details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  detailsText: { flex: 1 },
 });

@@ -41,7 +41,7 @@ function AirLocationForm({ profile }) {
         hint={
           form.watch('useLocation')
             ? 'Optional. Used if your location is not available.'
-            : 'Leave it blank to stop checking the air.'
+            : 'If it is blank, air readings stay off.'
         }
         textVariant="heading"
         inputMode="numeric"

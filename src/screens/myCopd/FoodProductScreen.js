@@ -9,6 +9,8 @@ import { FoodProductDetails } from '../../components/food/FoodProductDetails';
 import { describeNutrients } from '../../components/food/NutrientCard';
 import { ScanPrompt } from '../../components/food/ScanPrompt';
 import { MascotWithSign } from '../../components/illustrations/MascotWithSign';
+import { LOOKUP_PROBLEMS } from '../../content/food';
+import { useSnackbar } from '../../context/SnackbarContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SAVE_FAILURE_MESSAGE } from '../../hooks/useRecordAction';
 import {
@@ -18,26 +20,6 @@ import {
 import { formatFoodName, listNutrientSections } from '../../utils/formatFood';
 
 const TITLE = 'Food facts';
-const LOOKUP_PROBLEMS = {
-  notFound: {
-    icon: 'barcode-off',
-    title: 'Product not found',
-    message:
-      'Open Food Facts does not list this barcode. You can save it by name.',
-  },
-  offline: {
-    icon: 'wifi-off',
-    title: 'No connection',
-    message:
-      'This food is not saved yet. Try again when you are online, or save it by name.',
-  },
-  failed: {
-    icon: 'cloud-alert',
-    title: 'The lookup did not work',
-    message:
-      'The app could not reach Open Food Facts. Try again, or save this food by name.',
-  },
-};
 
 function describeProduct(product) {
   return [
@@ -50,6 +32,7 @@ function describeProduct(product) {
 }
 
 function FoodLookup({ barcode, navigation }) {
+  const showSnackbar = useSnackbar();
   const productQuery = useGetFoodProductQuery(barcode);
   const lookupQuery = useLookUpFoodProductQuery(barcode, {
     refetchOnMountOrArgChange: true,
@@ -57,8 +40,15 @@ function FoodLookup({ barcode, navigation }) {
   const product = productQuery.currentData;
   const isSettled = !lookupQuery.isFetching && !productQuery.isFetching;
   const problem = isSettled ? LOOKUP_PROBLEMS[lookupQuery.currentData] : null;
-  const handleRetry = () => lookupQuery.refetch();
   useAnnouncement(product ? formatFoodName(product) : problem?.title);
+
+  // Offline, a retry fails at once and the screen does not change, so a message confirms the tap.
+  async function handleRetry() {
+    const { data: status } = await lookupQuery.refetch();
+    if (status === 'offline' || status === 'failed') {
+      showSnackbar({ message: 'That did not work. Please try again later.' });
+    }
+  }
 
   function renderContent() {
     if (product) {

@@ -7,6 +7,7 @@ import { SectionHeader } from '../../components/common/SectionHeader';
 import { BarcodeForm } from '../../components/food/BarcodeForm';
 import { BarcodeScanner } from '../../components/food/BarcodeScanner';
 import { FoodList } from '../../components/food/FoodList';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import {
   useListFoodProductsQuery,
@@ -19,6 +20,7 @@ const LISTEN_TEXT =
 
 export function FoodScannerScreen({ navigation }) {
   const isOnline = useIsOnline();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const recentQuery = useListFoodProductsQuery({ limit: RECENT_PRODUCT_COUNT });
   const [markFoodProductScanned] = useMarkFoodProductScannedMutation();
 
@@ -38,7 +40,10 @@ export function FoodScannerScreen({ navigation }) {
           message="Saved foods still work."
         />
       )}
-      <BarcodeScanner onBarcodeRead={handleBarcodeRead} />
+      {/* On a small phone, the form fits above the keyboard only without the camera. */}
+      {!isKeyboardVisible && (
+        <BarcodeScanner onBarcodeRead={handleBarcodeRead} />
+      )}
       <BarcodeForm onBarcodeRead={handleBarcodeRead} />
       <SectionHeader title="Recent foods" />
       <QueryView query={recentQuery}>
