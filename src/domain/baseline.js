@@ -2,7 +2,7 @@
  * Detects days that differ from the user's own baseline. docs/behavior/check-in.md states the
  * rule, which is not clinically validated.
  */
-import { groupBy } from './collections';
+import { groupBy, sortBy } from './collections';
 import { addDays } from './dates';
 import { calculateMedian } from './statistics';
 
@@ -127,12 +127,10 @@ function evaluateHistory(history) {
 
 /** Returns the changes of `history` from `startDate` on, in date order. */
 export function findBaselineChanges(history, startDate) {
-  return evaluateHistory(history)
-    .filter(day => day.baseline !== null && day.localDate >= startDate)
-    .sort(
-      (first, second) =>
-        Date.parse(first.localDate) - Date.parse(second.localDate),
-    );
+  const changes = evaluateHistory(history).filter(
+    day => day.baseline !== null && day.localDate >= startDate,
+  );
+  return sortBy(changes, change => change.localDate);
 }
 
 /** Returns each metric's frozen baseline, or null, at the start of `localDate`. */

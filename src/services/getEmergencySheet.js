@@ -12,7 +12,8 @@ function formatDirections(medication, today, is24HourClock) {
   return [
     getDoseText(medication, today),
     formatSchedule(medication, is24HourClock),
-    medication.isRescue && 'Rescue medicine',
+    medication.isRescue && 'For rescue',
+    medication.courseSteps.length > 1 && 'Dose changes in steps',
     medication.endDate && `Until ${formatFullDate(medication.endDate)}`,
   ]
     .filter(Boolean)

@@ -32,7 +32,7 @@ export function formatZoneMessage(checkIn, today, emergencyNumberText) {
     formatZoneReason(checkIn, today),
     peakZone !== zone && `Earlier you were in the ${peakZone} zone.`,
     peakZone === 'green'
-      ? 'If anything changes, contact your clinician.'
+      ? 'Contact your clinician about any change.'
       : 'Follow your plan and contact your clinician.',
     zone === 'red' &&
       `If you are struggling to breathe, call ${emergencyNumberText} now.`,

@@ -1,8 +1,9 @@
+import dayjs from 'dayjs';
 import { CARE_LABELS } from '../content/exacerbations';
 import { CARE_FLAGS } from '../domain/exacerbations';
 import { formatDate, formatFullDate } from './formatDate';
 
-/** "March 6 to March 10", "March 6" or "Since March 6", with years outside the year of `today`. */
+/** "March 6 to 10", "March 6" or "Since March 6", with years outside the year of `today`. */
 export function formatExacerbationDates({ startDate, endDate }, today) {
   if (endDate === null) {
     return `Since ${formatDate(startDate, today)}`;
@@ -10,9 +11,13 @@ export function formatExacerbationDates({ startDate, endDate }, today) {
   if (startDate === endDate) {
     return formatDate(startDate, today);
   }
-  return startDate.slice(0, 4) === endDate.slice(0, 4)
-    ? `${formatDate(startDate, endDate)} to ${formatDate(endDate, today)}`
-    : `${formatFullDate(startDate)} to ${formatFullDate(endDate)}`;
+  const endDay = dayjs(endDate);
+  if (!endDay.isSame(startDate, 'year')) {
+    return `${formatFullDate(startDate)} to ${formatFullDate(endDate)}`;
+  }
+  const monthTemplate = endDay.isSame(startDate, 'month') ? '' : 'MMMM ';
+  const yearTemplate = endDay.isSame(today, 'year') ? '' : ', YYYY';
+  return `${formatDate(startDate, endDate)} to ${endDay.format(`${monthTemplate}D${yearTemplate}`)}`;
 }
 
 /** "Steroids, hospital stay", or '' when no care is recorded. */

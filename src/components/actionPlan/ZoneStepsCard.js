@@ -32,8 +32,7 @@ export function ZoneStepsCard({ zone }) {
       ) : (
         <>
           <AppText>
-            You have not added these steps yet. Ask your care team what they
-            should be.
+            No steps yet. Ask your care team what yours should be.
           </AppText>
           <RouteButton
             routeName="ActionPlanForm"

@@ -37,6 +37,16 @@ function CheckInResult({ checkIn, isJustSaved, onDone }) {
       exitKind="close"
       listenText={`${announcement} ${formatZoneSteps(plan, zone)} ${formatAnswers(checkIn)}`}
       scrollKey={message}
+      footer={
+        isToday &&
+        !isJustSaved && (
+          <RouteButton
+            routeName="CheckIn"
+            label="Check in again"
+            variant="primary"
+          />
+        )
+      }
     >
       <ZonePanel zone={zone} message={message} />
       <ZoneStepsCard zone={zone} />
@@ -50,7 +60,7 @@ function CheckInResult({ checkIn, isJustSaved, onDone }) {
         />
       </ButtonRow>
       <AdviceDisclaimer />
-      {isToday && (
+      {isToday && isJustSaved && (
         <Button label="Back to Today" variant="text" onPress={onDone} />
       )}
       <SectionHeader
@@ -60,7 +70,7 @@ function CheckInResult({ checkIn, isJustSaved, onDone }) {
       <AnswerList answers={checkIn}>
         {Boolean(note) && <ListRow title="Note" subtitle={note} />}
       </AnswerList>
-      <CheckInEditActions checkIn={checkIn} isToday={isToday} />
+      <CheckInEditActions checkIn={checkIn} />
     </Screen>
   );
 }

@@ -40,7 +40,10 @@ export function CheckInScreen({ navigation, route }) {
       return;
     }
     showSnackbar({
-      message: 'Check-in saved.',
+      message:
+        checkIn.sputumChange === 'none'
+          ? 'Check-in saved.'
+          : 'Check-in saved. Tell your clinician about your cough or mucus.',
       onUndo: () => undoSave(result),
     });
     if (localDate) {

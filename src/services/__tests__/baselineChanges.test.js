@@ -1,0 +1,147 @@
+import { createTestServices } from '../../../test/createTestServices';
+import { addDailyCheckIns } from '../../../test/factories/checkIns';
+import {
+  addTestMedication,
+  RESCUE_INHALER,
+} from '../../../test/factories/medications';
+import { createReading } from '../../../test/factories/trackers';
+import { insertUses } from '../../database/medicationUseRepository';
+import { insertReadings } from '../../database/readingRepository';
+import { getInstant, getTrailingRange, listDates } from '../../domain/dates';
+import { listBaselineChanges, syncBaselineChanges } from '../baselineChanges';
+
+const TODAY = '2027-03-02';
+const LASTING_CHANGE = [...Array(14).fill(3), ...Array(200).fill(6)];
+const EXPECTED_CHANGE = {
+  metric: 'breathlessness',
+  localDate: TODAY,
+  value: 6,
+  baseline: 3,
+};
+
+let services;
+
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+async function addTwoUsesToday({ isRescue }) {
+  const medicationId = await addTestMedication(services, {
+    ...RESCUE_INHALER,
+    isRescue,
+  });
+  await insertUses(
+    services.database,
+    ['07:00', '08:00'].map(localTime => ({
+      id: localTime,
+      medicationId,
+      takenAt: getInstant(TODAY, localTime),
+      localDate: TODAY,
+      localTime,
+      medicationName: RESCUE_INHALER.name,
+      doseText: RESCUE_INHALER.doseText,
+      isRescue,
+      supplyUnits: 0,
+    })),
+  );
+}
+
+describe('samples', () => {
+  test('counts a day with another kind of entry as 0 rescue uses', async () => {
+    await addDailyCheckIns(services, Array(9).fill(3), TODAY);
+    await addTwoUsesToday({ isRescue: true });
+    expect(await syncBaselineChanges(services, TODAY)).toEqual([
+      { metric: 'rescueUses', localDate: TODAY, value: 2, baseline: 0 },
+    ]);
+  });
+
+  test('treats days without entries as unknown', async () => {
+    await addTwoUsesToday({ isRescue: true });
+    expect(await syncBaselineChanges(services, TODAY)).toEqual([]);
+  });
+
+  test('ignores uses of a medication that is not a rescue medication', async () => {
+    await addDailyCheckIns(services, Array(9).fill(3), TODAY);
+    await addTwoUsesToday({ isRescue: false });
+    expect(await syncBaselineChanges(services, TODAY)).toEqual([]);
+  });
+
+  test.each([
+    [true, 1],
+    [false, 0],
+  ])(
+    'compares SpO2 with onOxygen=%s only with the same oxygen use',
+    async (onOxygen, expectedCount) => {
+      const earlierReadings = listDates(getTrailingRange('2027-03-01', 14)).map(
+        localDate =>
+          createReading(`${localDate}T08:00`, { spo2: 95, onOxygen: true }),
+      );
+      await insertReadings(services.database, [
+        ...earlierReadings,
+        createReading(`${TODAY}T08:00`, { spo2: 90, onOxygen }),
+      ]);
+      expect(await syncBaselineChanges(services, TODAY)).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
+});
+
+describe('checkpoint', () => {
+  test('keeps a 200-day change without records older than 30 days', async () => {
+    await addDailyCheckIns(services, LASTING_CHANGE, TODAY);
+    await syncBaselineChanges(services, TODAY);
+    await services.database.runStatement(
+      'DELETE FROM checkIns WHERE localDate < ?',
+      [getTrailingRange(TODAY, 30).startDate],
+    );
+    expect(await syncBaselineChanges(services, TODAY)).toEqual([
+      EXPECTED_CHANGE,
+    ]);
+  });
+
+  test('limits the next read to 30 days', async () => {
+    await addDailyCheckIns(services, LASTING_CHANGE, TODAY);
+    await syncBaselineChanges(services, TODAY);
+    const boundDates = [];
+    services.databaseFile.setStatementListener((_sql, parameters) =>
+      boundDates.push(...parameters),
+    );
+    await syncBaselineChanges(services, TODAY);
+    expect(boundDates.sort()[0]).toBe('2027-02-01');
+  });
+
+  test('reports the change when the checkpoint cannot be written', async () => {
+    await addDailyCheckIns(services, LASTING_CHANGE, TODAY);
+    services.databaseFile.setIsDiskFull(true);
+    expect(await syncBaselineChanges(services, TODAY)).toEqual([
+      EXPECTED_CHANGE,
+    ]);
+  });
+
+  test('discards a checkpoint that was written while the clock was ahead', async () => {
+    await addDailyCheckIns(services, Array(20).fill(3), '2027-01-01');
+    await syncBaselineChanges(services, TODAY);
+    await syncBaselineChanges(services, '2027-01-01');
+    await addDailyCheckIns(services, Array(60).fill(6), TODAY);
+    expect(await syncBaselineChanges(services, TODAY)).toEqual([
+      EXPECTED_CHANGE,
+    ]);
+  });
+});
+
+test('listBaselineChanges lists each day of a change inside the range', async () => {
+  await addDailyCheckIns(
+    services,
+    [...Array(14).fill(3), 6, 6, 6, 6, 3],
+    TODAY,
+  );
+  const changes = await listBaselineChanges(
+    services,
+    getTrailingRange(TODAY, 3),
+  );
+  expect(changes.map(change => change.localDate)).toEqual([
+    '2027-02-28',
+    '2027-03-01',
+  ]);
+});
