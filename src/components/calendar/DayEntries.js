@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { getAppointmentTime } from '../../domain/appointments';
+import { useDeleteSession } from '../../hooks/useDeleteSession';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
-import {
-  formatSessionResult,
-  formatSessionTitle,
-} from '../../utils/formatBreathing';
+import { SessionRow } from '../breathing/SessionRow';
 import { AppText } from '../common/AppText';
 import { ListRow } from '../common/ListRow';
 import { ExacerbationRow } from '../exacerbations/ExacerbationRow';
@@ -15,10 +13,11 @@ import { DayCheckInRow } from './DayCheckInRow';
 import { DayMedications } from './DayMedications';
 import { DaySection } from './DaySection';
 
-/** Everything on one calendar day. Each row opens the screen that changes it. */
+/** Everything on one calendar day. A session can be deleted, and other rows open their screen. */
 export const DayEntries = memo(function DayEntriesView({ day, today }) {
   const navigation = useNavigation();
   const formatTime = useTimeFormatter();
+  const deleteSession = useDeleteSession();
   const isFuture = day.localDate > today;
   return (
     <>
@@ -71,11 +70,10 @@ export const DayEntries = memo(function DayEntriesView({ day, today }) {
       <DayMedications day={day} today={today} />
       <DaySection title="Breathe & Move">
         {day.sessions.map(session => (
-          <ListRow
+          <SessionRow
             key={session.id}
-            icon="weather-windy"
-            title={formatSessionTitle(session)}
-            subtitle={formatSessionResult(session)}
+            session={session}
+            onDelete={() => deleteSession(session)}
           />
         ))}
       </DaySection>

@@ -12,7 +12,7 @@ const FACT_BADGES = {
   ...ZONE_BADGES,
   blood: { icon: 'water', tone: 'red' },
   baseline: { icon: 'swap-vertical', tone: 'blue' },
-  rescue: { icon: 'inhaler', tone: 'blue' },
+  rescue: { icon: 'inhaler', tone: 'red' },
   courses: { icon: 'pill', tone: 'violet' },
   exacerbations: { icon: 'lungs', tone: 'amber' },
   quit: { icon: 'smoking-off', tone: 'green' },

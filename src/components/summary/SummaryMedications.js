@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../config/layout';
-import { MEDICATION_TYPE_DETAILS } from '../../content/medicationTypes';
 import { formatRegimen, formatUsage } from '../../utils/summary/formatOverview';
 import { AppText } from '../common/AppText';
 import { ListCard } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { ProgressBar } from '../common/ProgressBar';
+import { MedicationBadge } from '../medications/MedicationBadge';
 import { SummarySection } from './SummarySection';
 
 function DoseCounts({ takenCount, skippedCount, missedCount, totalCount }) {
@@ -19,13 +19,12 @@ function DoseCounts({ takenCount, skippedCount, missedCount, totalCount }) {
 }
 
 function MedicationRow({ row, summary }) {
-  const { icon, tone } = MEDICATION_TYPE_DETAILS[row.medication.type];
+  const { name, type, isRescue } = row.medication;
   const usageText = formatUsage(row);
   return (
     <ListRow
-      icon={icon}
-      tone={tone}
-      title={row.medication.name}
+      leading={<MedicationBadge type={type} isRescue={isRescue} />}
+      title={name}
       subtitle={formatRegimen(row, summary)}
       accessible
     >

@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { ChoiceGroup } from '../../components/forms/ChoiceGroup';
 import { DeleteButton } from '../../components/forms/DeleteButton';
 import { FormField } from '../../components/forms/FormField';
@@ -14,6 +15,10 @@ import {
   useSaveQuestionMutation,
 } from '../../store/appointmentApi';
 
+function getTitle(isEditing) {
+  return isEditing ? 'Edit question' : 'Add a question';
+}
+
 function listSuggestionOptions(questions) {
   return SUGGESTED_QUESTIONS.filter(text =>
     questions.every(question => question.text !== text),
@@ -29,9 +34,13 @@ function QuestionForm({ prep: { appointment, questions }, questionId }) {
   const form = useValidatedForm(questionFormSchema, {
     text: question?.text ?? '',
   });
+  const currentText = useWatch({ control: form.control, name: 'text' });
+  // A suggestion replaces the text, so none is offered once the user has typed their own.
+  const hasTypedText =
+    currentText.trim() !== '' && !SUGGESTED_QUESTIONS.includes(currentText);
   return (
     <FormScreen
-      title={question ? 'Edit question' : 'Add a question'}
+      title={getTitle(Boolean(question))}
       listenText={[
         'Type your question.',
         ...suggestionOptions.map(option => option.label),
@@ -52,7 +61,7 @@ function QuestionForm({ prep: { appointment, questions }, questionId }) {
         submitBehavior="blurAndSubmit"
         returnKeyType="done"
       />
-      {suggestionOptions.length > 0 && (
+      {!hasTypedText && suggestionOptions.length > 0 && (
         <FormField
           name="text"
           component={ChoiceGroup}
@@ -85,10 +94,7 @@ export function QuestionFormScreen({ route }) {
   const { appointmentId, questionId } = route.params ?? {};
   const query = useFindPrepQuery({ appointmentId, today: useToday() });
   return (
-    <FormLoader
-      title={questionId ? 'Edit question' : 'Add a question'}
-      query={query}
-    >
+    <FormLoader title={getTitle(Boolean(questionId))} query={query}>
       {prep => <QuestionForm prep={prep} questionId={questionId} />}
     </FormLoader>
   );

@@ -21,6 +21,10 @@ async function openMonthList(page) {
   await clickRadio(page, 'Month');
 }
 
+function waitForDetails(page) {
+  return page.getByRole('heading', { name: 'Day by day' }).waitFor();
+}
+
 module.exports = [
   { name: 'summary-prep', query: PREP },
   { name: 'summary-prep-empty', query: { ...PREP, scenario: 'empty' } },
@@ -84,8 +88,12 @@ module.exports = [
       await clickButton(page, 'Previous month');
     },
   },
-  { name: 'summary-preview', query: PREVIEW },
-  { name: 'summary-preview-empty', query: { ...PREVIEW, scenario: 'empty' } },
+  { name: 'summary-preview', query: PREVIEW, prepare: waitForDetails },
+  {
+    name: 'summary-preview-empty',
+    query: { ...PREVIEW, scenario: 'empty' },
+    prepare: waitForDetails,
+  },
   {
     name: 'summary-preview-busy',
     query: PREVIEW,
