@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/layout';
 import { useAppTheme } from '../../context/ThemeContext';
+import { getSessionPosition } from '../../domain/breathingSession';
 import { usePacerMotion } from '../../hooks/usePacerMotion';
 import { usePlayerLayout } from '../../hooks/usePlayerLayout';
 import { useSessionCue } from '../../hooks/useSessionCue';
