@@ -36,6 +36,12 @@ export const POLLUTANT_NAMES = new Map([
   ['OZONE', 'Ozone'],
 ]);
 
+const UNAVAILABLE_LABELS = {
+  title: 'Air quality unavailable',
+  chipLabel: 'Air quality unavailable',
+  shortLabel: 'Unavailable',
+};
+
 /**
  * Each reason for having no current reading. `staleTitle` replaces `title` above a cached reading,
  * and `shortLabel` replaces a reading on the Today chip and the My COPD tile. `locationAction` is
@@ -44,27 +50,24 @@ export const POLLUTANT_NAMES = new Map([
 export const AIR_PROBLEMS = {
   offline: {
     icon: 'wifi-off',
-    title: 'Air quality unavailable',
+    ...UNAVAILABLE_LABELS,
     staleTitle: 'No new reading',
     message:
       'You are offline. The app will check again when you are back online.',
-    shortLabel: 'Offline',
     canRetry: true,
   },
   failed: {
     icon: 'cloud-alert',
-    title: 'Air quality unavailable',
+    ...UNAVAILABLE_LABELS,
     staleTitle: 'No new reading',
     message: 'The app could not reach AirNow. Try again in a few minutes.',
-    shortLabel: 'Unavailable',
     canRetry: true,
   },
   noApiKey: {
     icon: 'cloud-off-outline',
-    title: 'Air quality unavailable',
+    ...UNAVAILABLE_LABELS,
     message:
       'This copy of the app is not set up to get air readings. You can find them at AirNow.gov.',
-    shortLabel: 'Unavailable',
   },
   noLocation: {
     icon: 'map-marker-plus',

@@ -1,23 +1,27 @@
 import { getAqiText } from '../utils/formatAirReading';
 import { useAirQuality } from './useAirQuality';
 
-/** Returns `{ aqi, label, detail }`. `detail` is the "as of" text of a stale reading, or null. */
+/** Returns `{ aqi, label, chipLabel, detail }`. `detail` is a stale reading's "as of" text, or null. */
 export function useAirQualitySummary() {
   const { reading, observedTimeText, problem, isOtherLocation, isStale } =
     useAirQuality();
   // Another area's reading must not hide a problem that only the user can resolve.
   const needsLocation = isOtherLocation && Boolean(problem?.locationAction);
   if (!reading || needsLocation) {
+    const label = problem?.shortLabel ?? 'Checking';
     return {
       aqi: null,
-      label: problem?.shortLabel ?? 'Checking',
+      label,
+      chipLabel: problem?.chipLabel ?? `Air: ${label}`,
       detail: null,
     };
   }
+  const label = `${getAqiText(reading.aqi).name}, ${reading.aqi}`;
   const areaPrefix = isOtherLocation ? `${reading.reportingArea}, ` : '';
   return {
     aqi: reading.aqi,
-    label: `${getAqiText(reading.aqi).name}, ${reading.aqi}`,
+    label,
+    chipLabel: `Air: ${label}`,
     detail: isStale ? `${areaPrefix}as of ${observedTimeText}` : null,
   };
 }

@@ -169,6 +169,15 @@ describe('Today chip', () => {
     expectTexts('Boston, as of 7:00 AM');
   });
 
+  test.each([
+    [{ mode: 'error' }, 'Air quality unavailable'],
+    [{ scenario: 'typical', profile: { zip: null } }, 'Air: Add your area'],
+    [{ scenario: 'typical', profile: { zip: '00000' } }, 'Air: Check your ZIP'],
+  ])('with %j shows "%s"', async (options, expectedText) => {
+    await renderAirQuality({ route: 'Today', ...options });
+    expectTexts(expectedText);
+  });
+
   test('refreshes when the connection returns', async () => {
     const { network } = await renderAirQuality({
       route: 'Today',

@@ -1,20 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_TARGET, RADIUS, SPACING } from '../../config/layout';
-import { ThemeScope, useAppTheme } from '../../context/ThemeContext';
+import { useAppTheme } from '../../context/ThemeContext';
 import { useAirQualitySummary } from '../../hooks/useAirQualityLabel';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { AqiMark } from './AqiMark';
 
-// The chip shares a row with the mascot, above "Short of breath?", which must stay in view.
-const MAX_TEXT_SCALE = 1.25;
-
-function ChipButton() {
+/** The air reading on Today. It shows the cache and never waits for the network. */
+export function AirQualityChip() {
   const navigation = useNavigation();
   const { colors } = useAppTheme();
-  const { aqi, label, detail } = useAirQualitySummary();
+  const { aqi, chipLabel, detail } = useAirQualitySummary();
   return (
     <Touchable
       accessibilityHint="Opens Air Quality"
@@ -28,20 +26,11 @@ function ChipButton() {
       )}
       <View style={styles.text}>
         <AppText variant="secondaryStrong" color={colors.heading}>
-          {`Air: ${label}`}
+          {chipLabel}
         </AppText>
         {detail !== null && <AppText variant="secondary">{detail}</AppText>}
       </View>
     </Touchable>
-  );
-}
-
-/** The air reading on Today's meadow. It shows the cache and never waits for the network. */
-export function AirQualityChip() {
-  return (
-    <ThemeScope maxTextScale={MAX_TEXT_SCALE}>
-      <ChipButton />
-    </ThemeScope>
   );
 }
 

@@ -33,7 +33,6 @@ export function BarcodeForm({ onBarcodeRead }) {
           component={TextField}
           label="Barcode"
           hint="Type the digits under the bars."
-          icon="barcode"
           inputMode="numeric"
           returnKeyType="search"
           onSubmitEditing={() => submitForm()}

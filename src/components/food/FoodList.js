@@ -10,7 +10,7 @@ import { ListRow } from '../common/ListRow';
 
 const BASIS_ICONS = { g: 'silverware-fork-knife', ml: 'cup' };
 
-/** Saved products that open on a tap. With `onDelete`, a delete button replaces each icon. */
+/** Saved products that open on a tap. With `onDelete`, a delete button replaces each row's icons. */
 export function FoodList({ products, onDelete }) {
   const navigation = useNavigation();
   const { isLargeText } = useAppTheme();
@@ -21,6 +21,7 @@ export function FoodList({ products, onDelete }) {
           <ListRow
             icon={onDelete ? null : BASIS_ICONS[product.basisUnit]}
             tone="violet"
+            trailing={onDelete ? false : undefined}
             title={formatFoodName(product)}
             subtitle={product.brand}
             onPress={() =>

@@ -74,6 +74,12 @@ describe('request', () => {
     ]);
   });
 
+  test('returns noCoverage after a move out of the United States', async () => {
+    await refreshWithProfile({ useLocation: true });
+    services.location.setCoordinates({ latitude: 48.86, longitude: 2.35 });
+    expect(await refreshWithProfile()).toBe('noCoverage');
+  });
+
   test('falls back to the ZIP when location is denied', async () => {
     services.location.setStatus('denied');
     await refreshWithProfile({ useLocation: true });

@@ -138,7 +138,7 @@ module.exports = [
   defineState(
     'chip-unavailable',
     { screen: 'Today', scenario: 'empty', providers: 'error' },
-    'Air: Unavailable',
+    'Air quality unavailable',
   ),
 
   defineState('area-form', AREA, 'Use a ZIP code'),
