@@ -6,11 +6,10 @@ import { formatShortDate } from '../../utils/formatDate';
 import { AppText } from '../common/AppText';
 
 const WEEK_DAY_COUNT = 7;
-const MIN_WINDOW_EM_FOR_THREE_LETTERS = 24;
 
 /** Labels equal day columns: each weekday of a week, or the first, middle and last date. */
 export function DateAxis({ range }) {
-  const { fonts, windowWidth } = useAppTheme();
+  const { isCompact } = useAppTheme();
   const dates = listDates(range);
 
   if (dates.length > WEEK_DAY_COUNT) {
@@ -26,8 +25,6 @@ export function DateAxis({ range }) {
     );
   }
 
-  const hasRoom =
-    windowWidth / fonts.axis.fontSize >= MIN_WINDOW_EM_FOR_THREE_LETTERS;
   return (
     <View style={styles.axis}>
       {dates.map(localDate => (
@@ -37,7 +34,7 @@ export function DateAxis({ range }) {
           align="center"
           style={styles.weekday}
         >
-          {dayjs(localDate).format(hasRoom ? 'ddd' : 'dd')}
+          {dayjs(localDate).format(isCompact ? 'dd' : 'ddd')}
         </AppText>
       ))}
     </View>

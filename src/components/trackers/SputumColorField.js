@@ -11,11 +11,9 @@ import { FieldFrame } from '../forms/FieldFrame';
 import { SputumSwatch } from './SputumSwatch';
 
 const CHOICE_WIDTH_EM = 3.5;
-// Below this window width the five choices wrap, at most three to a row.
-const MIN_SINGLE_ROW_WIDTH_EM = 22;
 
 function ColorChoice({ color, isSelected, onPress }) {
-  const { colors, fonts, windowWidth } = useAppTheme();
+  const { colors, fonts, isCompact } = useAppTheme();
   const { fontSize } = fonts.secondaryStrong;
   const label = SPUTUM_COLOR_LABELS[color];
   return (
@@ -26,8 +24,7 @@ function ColorChoice({ color, isSelected, onPress }) {
       onPress={onPress}
       style={[
         styles.choice,
-        windowWidth / fontSize < MIN_SINGLE_ROW_WIDTH_EM &&
-          styles.wrappedChoice,
+        isCompact && styles.wrappedChoice,
         {
           minWidth: fontSize * CHOICE_WIDTH_EM,
           backgroundColor: isSelected ? colors.primary : colors.surface,

@@ -8,9 +8,6 @@ import { TrafficLight } from '../../components/illustrations/TrafficLight';
 import { useAppTheme } from '../../context/ThemeContext';
 import { useToolSummaries } from '../../hooks/useToolSummaries';
 
-// Below this window width, the longest title word does not fit a half-width tile.
-const MIN_GRID_WIDTH_EM = 18.5;
-
 const TOOLS_BY_ROUTE = {
   Readings: { title: 'Oxygen & Symptoms', icon: 'heart-pulse', tone: 'blue' },
   SputumLog: { title: 'Sputum Log', icon: 'water-outline', tone: 'amber' },
@@ -31,10 +28,10 @@ const TOOLS_BY_ROUTE = {
 };
 
 function ToolLinks({ navigation }) {
-  const { fonts, windowWidth } = useAppTheme();
-  const hasRoomForGrid = windowWidth / fonts.body.fontSize >= MIN_GRID_WIDTH_EM;
-  const ToolGroup = hasRoomForGrid ? Grid : ListCard;
-  const ToolLink = hasRoomForGrid ? Tile : ListRow;
+  // In a compact layout, the word "Appointment" does not fit a half-width tile.
+  const { isCompact } = useAppTheme();
+  const ToolGroup = isCompact ? ListCard : Grid;
+  const ToolLink = isCompact ? ListRow : Tile;
   const summaries = useToolSummaries();
   const getLinkProps = routeName => ({
     subtitle: summaries[routeName],

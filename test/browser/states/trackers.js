@@ -1,4 +1,4 @@
-const { clickButton } = require('../preview');
+const { clickButton, pickValue } = require('../preview');
 
 const SPO2_LABEL = 'Oxygen level (SpO₂)';
 
@@ -16,9 +16,7 @@ function clickFirst(page, name) {
 
 async function saveQuitDate(page, localDate) {
   await clickFirst(page, /Change details/);
-  await clickFirst(page, /^Quit date, /);
-  await fillField(page, 'Or type it', localDate);
-  await clickButton(page, 'Done');
+  await pickValue(page, 'Quit date', localDate);
   await clickButton(page, 'Save');
 }
 
