@@ -38,7 +38,7 @@ export function QuestionRow({ appointmentId, question }) {
       >
         <Icon
           name={isAsked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-          size={30}
+          size={isLargeText ? 44 : 30}
           color={isAsked ? colors.primary : colors.outline}
         />
         <View style={styles.text}>

@@ -1,8 +1,10 @@
 import dayjs from 'dayjs';
+import { useAppTheme } from '../../context/ThemeContext';
 import { addMonths, getDefaultDate, listDayMarks } from '../../domain/calendar';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { formatWeekdayDate } from '../../utils/formatDate';
 import { Card, ListCard } from '../common/Card';
+import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { MascotMessage } from '../common/MascotMessage';
 import { QueryView } from '../common/QueryView';
@@ -10,6 +12,7 @@ import { MarkLegend } from './CalendarMark';
 import { Stepper } from './Stepper';
 
 function MarkedDays({ days, onOpenDate }) {
+  const { isLargeText } = useAppTheme();
   const markedDays = days.filter(day => listDayMarks(day).length > 0);
   if (markedDays.length === 0) {
     return (
@@ -22,6 +25,7 @@ function MarkedDays({ days, onOpenDate }) {
         <ListRow
           key={day.localDate}
           title={formatWeekdayDate(day.localDate)}
+          trailing={!isLargeText && <Icon name="chevron-right" size={26} />}
           onPress={() => onOpenDate(day.localDate)}
         >
           <MarkLegend marks={listDayMarks(day)} />

@@ -78,7 +78,7 @@ export function FigurePlot({
 }
 
 const styles = StyleSheet.create({
-  plot: { flexDirection: 'row' },
+  plot: { flexDirection: 'row', marginTop: SPACING.sm },
   labels: { flex: 1 },
   label: { position: 'absolute', right: SPACING.xs },
 });

@@ -13,7 +13,7 @@ import { Mascot } from '../illustrations/mascot/Mascot';
 
 /** Whose summary it is, for whom, and which days it covers. */
 export function SummaryHeader({ summary }) {
-  const { colors, isLargeText } = useAppTheme();
+  const { colors, isCompact } = useAppTheme();
   return (
     <Card>
       <View style={styles.row}>
@@ -27,7 +27,7 @@ export function SummaryHeader({ summary }) {
           <AppText variant="secondary">{formatSummaryRange(summary)}</AppText>
           <AppText variant="secondary">{formatCoverage(summary)}</AppText>
         </View>
-        {!isLargeText && <Mascot pose="chart" size={92} />}
+        {!isCompact && <Mascot pose="chart" size={92} />}
       </View>
       {summary.appointment && (
         <>

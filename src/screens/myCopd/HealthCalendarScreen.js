@@ -22,7 +22,7 @@ const LIST_VIEW_OPTIONS = [
   { value: 'month', label: 'Month' },
 ];
 
-/** A month grid above the selected day. Where the grid does not fit, a day and a month list take turns. */
+/** A month grid above the selected day. Where the grid does not fit, it shows a day or a month list. */
 export function HealthCalendarScreen({ navigation }) {
   const today = useToday();
   const theme = useAppTheme();
@@ -46,6 +46,7 @@ export function HealthCalendarScreen({ navigation }) {
     <Button
       label="Add appointment"
       icon="plus"
+      variant={theme.isLargeText ? 'outlined' : 'primary'}
       onPress={() =>
         navigation.navigate('AppointmentForm', {
           // Today is selected by default, so it says nothing about the appointment's date.
