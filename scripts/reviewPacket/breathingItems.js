@@ -4,6 +4,7 @@ import {
   RECOVERY_REFERENCES,
 } from '../../src/content/recoveryPositions';
 import { TECHNIQUES } from '../../src/content/techniques';
+import { FINISH_MESSAGES } from '../../src/content/techniques/finishMessages';
 import { formatList } from '../../src/utils/formatText';
 import { html } from '../../src/utils/html';
 import {
@@ -54,5 +55,14 @@ export const BREATHING_ITEMS = [
         RECOVERY_POSITIONS.map(({ title, steps }) => [title, steps.join(' ')]),
       ),
     ],
+  },
+  {
+    title: 'After a session',
+    content: renderTable(
+      Object.values(FINISH_MESSAGES).map(({ heading, advice }) => [
+        heading,
+        advice,
+      ]),
+    ),
   },
 ];

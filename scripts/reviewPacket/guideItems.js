@@ -1,4 +1,4 @@
-import { AQI_CATEGORY_TEXT } from '../../src/content/airQuality';
+import { AQI_CATEGORY_TEXT, AQI_GUIDE } from '../../src/content/airQuality';
 import {
   EMERGENCY_GUIDE,
   EMERGENCY_STATEMENT,
@@ -40,6 +40,7 @@ export const GUIDE_ITEMS = [
     ],
   },
   {
+    ...AQI_GUIDE,
     title: 'Air quality guidance',
     content: renderTable(
       Object.values(AQI_CATEGORY_TEXT).map(({ name, guidance }) => [
@@ -47,7 +48,6 @@ export const GUIDE_ITEMS = [
         guidance,
       ]),
     ),
-    sourceIds: ['EPA'],
   },
   {
     ...QUIT_GUIDE,
