@@ -67,7 +67,7 @@ function renderFields(labels) {
 function renderSource(sourceId) {
   const { name, description, url, isSecondary } = getSource(sourceId);
   return html`<div class="source">
-    <b>[${sourceId}]</b> ${name}: ${description}.
+    <b>[${sourceId}]</b> ${name}, "${description}".
     ${isSecondary && html`<i>Secondary source.</i>`} ${url}
   </div>`;
 }

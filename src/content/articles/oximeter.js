@@ -37,7 +37,7 @@ Do not change your oxygen flow because of a reading, unless your clinician has t
 
 ## Trust how you feel
 
-Never let a number talk you out of getting help. **Call your local emergency number** if you struggle to breathe, have chest pain, are confused, or have blue or gray lips. Do this no matter what the screen says.
+Never let a number talk you out of getting help. **Call your local emergency number** if you struggle to breathe, have chest pain, are confused, or have blue or gray lips. Do this no matter what the screen says. Call if a low reading stays low, too.
 `,
   contactReasons: [
     'Your reading is below the number your clinician gave you.',
@@ -51,6 +51,7 @@ Never let a number talk you out of getting help. **Call your local emergency num
     'Rest first, wait for a steady number, and note the time and flow (no source)',
     'An error of about two points, its causes, and high readings after smoking (secondary sources)',
     'Readings tend to be high on darker skin (secondary source)',
+    'A low reading that stays low is an emergency (product choice)',
   ],
   reviewedOn: null,
 };

@@ -37,19 +37,19 @@ Six to eight glasses of fluid a day is a common goal. If you have been told to l
 
 ## If you see blood
 
-Do not wait to see if it clears. Any blood needs a call right now. **Call your local emergency number** for more than a teaspoon of blood, pink froth or chest pain, or if your plan says to.
+Coughing up blood is an emergency sign. So are pink froth and chest pain. Do not wait to see if they pass. **Call your local emergency number.** In the US, that is 911.
 `,
   contactReasons: [
-    'Your mucus is dark brown or has blood in it. Call now.',
+    'Your mucus is dark brown. Call now.',
     'Its color, amount or thickness is not your usual.',
     'You have a fever. Call now.',
   ],
   relatedToolId: 'sputumLog',
-  sourceIds: ['CC2', 'SPU1', 'NJH2', 'PARK2', 'ESN', 'ACP', 'OUH', 'VW'],
+  sourceIds: ['CC2', 'SPU1', 'NJH2', 'PARK2', 'ESN', 'ACP', 'OUH'],
   statementsToVerify: [
     'The huff sequence, one or two huffs at a time, and not hard enough to wheeze (secondary sources)',
     'Stop for blood, dizziness or chest pain; ask first after surgery, a broken rib or a collapsed lung (no source)',
-    'More than a teaspoon of blood is an emergency (secondary source)',
+    'Any coughed-up blood is an emergency, as on Get Help (product choice; one source says to call the clinician now)',
     'Pink froth is an emergency (no source)',
   ],
   reviewedOn: null,
