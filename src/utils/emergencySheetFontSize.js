@@ -5,7 +5,7 @@
 import { EMERGENCY_GUIDE } from '../content/emergency';
 import { ZONES } from '../domain/checkIns';
 
-const FONT_SIZES = [14, 13, 12, 11, 10, 9, 8];
+const FONT_SIZES = [14, 13, 12, 11, 10.5, 10, 9.5, 9, 8.5, 8];
 const PAGE_WIDTH = 540;
 const COLUMN_WIDTH = 263;
 // The printable height less the title and the footer, whose sizes are fixed.
@@ -14,8 +14,8 @@ const CHARACTER_WIDTH_EM = 0.53;
 const LINE_HEIGHT_EM = 1.3;
 // The zone name's column, and the padding and bullets of both text cells.
 const PLAN_ROW_INSET_EM = 8;
-// Section headings, the plan's header row and padding.
-const FIXED_LINE_COUNT = 11;
+// The call instruction, section headings, the plan's header row and padding.
+const FIXED_LINE_COUNT = 12;
 const HEADING_LINE_COUNT = 2;
 const ZONE_NAME_LINE_COUNT = 3;
 const MEDICATION_GAP_LINE_COUNT = 0.16;

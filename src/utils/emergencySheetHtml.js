@@ -16,7 +16,7 @@ import { renderPrintDocument } from './printDocument';
 // The shapes of ZoneMark, which tell the zones apart in black and white.
 const ZONE_PATHS = {
   green: 'M10 1a9 9 0 1 0 0 18a9 9 0 1 0 0-18z',
-  yellow: 'M10 1l10 18H0z',
+  yellow: 'M10 2l9 16H1z',
   red: 'M6 1h8l5 5v8l-5 5H6l-5-5V6z',
 };
 
@@ -26,6 +26,8 @@ const STYLES = html`<style>
   h2 { font-size: 1.1em; margin: .7em 0 .3em; border-bottom: 1.5pt solid; }
   ul { padding-left: 1.1em; }
   svg { width: 1.2em; height: 1.2em; display: block; }
+  path { fill: none; stroke: #000; stroke-width: 2; stroke-linejoin: round; }
+  tr:last-child path { fill: #000; }
   .signs { padding: .4em 10pt; border: 3pt solid; border-top: 0; }
   .pair { display: flex; gap: 14pt; }
   .pair > div { flex: 1; }

@@ -18,23 +18,21 @@ export function BaselineChangeCard() {
   if (changes.length === 0) {
     return null;
   }
-  const sentences = [
-    ...changes.map(formatTodayBaselineChange),
-    'Contact your clinician.',
-  ];
+  const changesText = changes.map(formatTodayBaselineChange).join('\n');
   return (
     <Notice
       icon="chart-timeline-variant"
       title="Different from your usual"
-      message={sentences.join('\n')}
+      message={`${changesText} Contact your clinician.`}
     >
       <ButtonRow>
-        <RouteButton routeName="ActionPlan" label="My plan" variant="surface" />
         <RouteButton
           routeName="GetHelp"
           label="Get help"
+          icon="lifebuoy"
           variant="dangerSurface"
         />
+        <RouteButton routeName="ActionPlan" label="My plan" variant="surface" />
       </ButtonRow>
       <Button
         label="This is my new usual"

@@ -9,7 +9,7 @@ import { ListRow } from '../common/ListRow';
 
 /** The four `answers`, then `children`. With `onChange(stepIndex)` each answer is a button. */
 export function AnswerList({ answers, onChange, children }) {
-  const { colors } = useAppTheme();
+  const { colors, isCompact } = useAppTheme();
   const changeLabel = (
     <AppText variant="secondaryStrong" color={colors.primary}>
       Change
@@ -20,7 +20,7 @@ export function AnswerList({ answers, onChange, children }) {
       {CHECK_IN_QUESTIONS.map((question, stepIndex) => (
         <ListRow
           key={question.name}
-          icon={question.icon}
+          icon={isCompact ? null : question.icon}
           tone={question.tone}
           title={question.title}
           subtitle={formatAnswer(question, answers[question.name])}

@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: SPACING.sm,
   },
-  count: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  count: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
   countLabel: { flex: 1 },
 });

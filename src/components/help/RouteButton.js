@@ -12,7 +12,7 @@ export function RouteButton({ routeName, params, ...buttonProps }) {
     rootNavigation.getState().routeNames.includes(routeName) && (
       <Button
         variant="tonal"
-        onPress={() => navigation.navigate(routeName, params, { pop: true })}
+        onPress={() => navigation.navigate(routeName, params)}
         {...buttonProps}
       />
     )

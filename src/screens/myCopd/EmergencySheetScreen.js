@@ -1,12 +1,9 @@
-import { AppText } from '../../components/common/AppText';
-import { Card } from '../../components/common/Card';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { DocumentActions } from '../../components/documents/DocumentActions';
-import { EmergencyCallButton } from '../../components/help/CallButtons';
 import { EmergencyFacts } from '../../components/help/EmergencyFacts';
+import { EmergencyPanel } from '../../components/help/EmergencyPanel';
 import { EMERGENCY_STATEMENT } from '../../content/emergency';
-import { useAppTheme } from '../../context/ThemeContext';
 import { useToday } from '../../hooks/useNow';
 import { useGetEmergencySheetQuery } from '../../store/emergencyInfoApi';
 import { renderEmergencySheet } from '../../utils/emergencySheetHtml';
@@ -14,7 +11,6 @@ import { formatSheetSpeech } from '../../utils/formatEmergencySheet';
 
 /** Facts to show to a bystander or paramedic. The lead statement never waits for the database. */
 export function EmergencySheetScreen() {
-  const { colors } = useAppTheme();
   const today = useToday();
   const sheetQuery = useGetEmergencySheetQuery(today);
   const sheet = sheetQuery.data;
@@ -32,12 +28,7 @@ export function EmergencySheetScreen() {
         )
       }
     >
-      <Card style={{ backgroundColor: colors.error }}>
-        <AppText variant="title" color={colors.onError} isHeading>
-          {EMERGENCY_STATEMENT}
-        </AppText>
-        <EmergencyCallButton variant="dangerSurface" />
-      </Card>
+      <EmergencyPanel statement={EMERGENCY_STATEMENT} />
       <QueryView query={sheetQuery}>
         {() => <EmergencyFacts sheet={sheet} />}
       </QueryView>

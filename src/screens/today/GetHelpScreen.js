@@ -1,11 +1,11 @@
 import { ZoneStepsCard } from '../../components/actionPlan/ZoneStepsCard';
-import { ZonePanel } from '../../components/checkIn/ZonePanel';
 import { AppText } from '../../components/common/AppText';
 import { BulletList } from '../../components/common/BulletList';
 import { Card } from '../../components/common/Card';
 import { Screen } from '../../components/common/Screen';
 import { AdviceDisclaimer } from '../../components/help/AdviceDisclaimer';
 import { ClinicianCallButton } from '../../components/help/CallButtons';
+import { EmergencyPanel } from '../../components/help/EmergencyPanel';
 import { RouteButton } from '../../components/help/RouteButton';
 import { EMERGENCY_GUIDE } from '../../content/emergency';
 import { useAppTheme } from '../../context/ThemeContext';
@@ -25,7 +25,7 @@ export function GetHelpScreen() {
       title="Get Help"
       listenText={`${message} ${signs.join('. ')}. ${formatZoneSteps(plan, 'red')}`}
     >
-      <ZonePanel zone="red" title="Emergency?" message={message} />
+      <EmergencyPanel title="Emergency?" message={message} />
       <Card>
         <AppText variant="subheading" isHeading>
           {title}

@@ -125,7 +125,7 @@ module.exports = [
     'exacerbations-edit',
     'Exacerbations',
     {},
-    pressButton(/March 6 to March 10/),
+    pressButton(/March 6 to 10/),
   ),
   createState('sheet', 'EmergencySheet'),
   createState('sheet-empty', 'EmergencySheet', EMPTY),
