@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { COACH_ENDING } from '../../content/inhalers/coach';
-import { useServices } from '../../context/ServicesContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useNarration } from '../../hooks/useNarration';
+import { useRepeatTapGuard } from '../../hooks/useRepeatTapGuard';
 import { formatSpokenLines } from '../../utils/formatInhaler';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
@@ -15,16 +15,12 @@ import { CoachEnding } from './CoachEnding';
 import { CoachStep } from './CoachStep';
 import { StepTimer } from './StepTimer';
 
-// A second tap this soon comes from a tremor, and would skip a step.
-const REPEAT_TAP_WINDOW_MS = 300;
-
 /** Shows the steps of `device` one at a time, then the ending. `isNarrated` speaks each page. */
 export function StepPlayer({ device, isNarrated, onMute }) {
   const navigation = useNavigation();
-  const { clock } = useServices();
   const triggerHaptic = useHaptics();
   const [stepIndex, setStepIndex] = useState(0);
-  const lastTapAt = useRef(0);
+  const acceptTap = useRepeatTapGuard();
   const isEnding = stepIndex === device.steps.length;
   const { title, text, timer, repeatFromStepId } = isEnding
     ? COACH_ENDING
@@ -36,11 +32,9 @@ export function StepPlayer({ device, isNarrated, onMute }) {
 
   /** Leaves the screen when `nextIndex` is before the first step or after the ending. */
   function goToStep(nextIndex) {
-    const now = clock.getNow();
-    if (Math.abs(now - lastTapAt.current) < REPEAT_TAP_WINDOW_MS) {
+    if (!acceptTap()) {
       return;
     }
-    lastTapAt.current = now;
     triggerHaptic('selection');
     if (nextIndex < 0 || nextIndex > device.steps.length) {
       navigation.goBack();

@@ -1,7 +1,7 @@
 const { clickButton } = require('../preview');
 
 // Longer than the step player's repeat-tap window.
-const TAP_INTERVAL_MS = 350;
+const TAP_INTERVAL_MS = 550;
 
 function createQuery(screen, deviceId, topicId) {
   return { scenario: 'empty', screen, params: { deviceId, topicId } };
