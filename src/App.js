@@ -6,6 +6,7 @@ import { Provider as StoreProvider } from 'react-redux';
 import { DialogHost } from './components/common/DialogHost';
 import { SnackbarHost } from './components/common/SnackbarHost';
 import { PreferencesProvider } from './context/PreferencesContext';
+import { RestartContext } from './context/RestartContext';
 import { ServicesContext } from './context/ServicesContext';
 import { AppThemeProvider } from './context/ThemeContext';
 import { AppNavigation } from './navigation/AppNavigation';
@@ -17,17 +18,33 @@ import { createStore } from './store/createStore';
  * @param initialMetrics optional safe area metrics for the first render
  */
 export function App({ services, initialRoute, initialMetrics }) {
-  const [store] = useState(() => createStore(services));
+  const [instance, setInstance] = useState(() => ({
+    id: 0,
+    store: createStore(services),
+    initialRoute,
+  }));
+
+  function restartApp(message) {
+    setInstance({
+      id: instance.id + 1,
+      store: createStore(services),
+      initialRoute: { name: 'Today' },
+      message,
+    });
+  }
+
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialMetrics}>
         <ServicesContext value={services}>
-          <StoreProvider store={store}>
+          <StoreProvider key={instance.id} store={instance.store}>
             <PreferencesProvider>
               <AppThemeProvider>
-                <SnackbarHost>
+                <SnackbarHost initialMessage={instance.message}>
                   <DialogHost>
-                    <AppNavigation initialRoute={initialRoute} />
+                    <RestartContext value={restartApp}>
+                      <AppNavigation initialRoute={instance.initialRoute} />
+                    </RestartContext>
                   </DialogHost>
                 </SnackbarHost>
               </AppThemeProvider>

@@ -73,5 +73,5 @@ export const SKY_COLORS = {
     colorScheme: 'light',
   },
   day: { gradient: ['#8FCBEF', '#D9EFF6'], colorScheme: 'light' },
-  night: { gradient: ['#0E1740', '#28336E', '#4C4F8F'], colorScheme: 'dark' },
+  night: { gradient: ['#0E1740', '#28336E', '#464886'], colorScheme: 'dark' },
 };

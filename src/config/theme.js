@@ -1,8 +1,6 @@
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { DefaultTheme } from 'react-native-paper';
 import { COLOR_SCHEMES } from './colors';
 import { createTypography, getTextDensity } from './typography';
-
-const PAPER_THEMES = { light: MD3LightTheme, dark: MD3DarkTheme };
 
 /** Builds the Paper theme, extended with the app's colors, tones and scaled text styles. */
 export function createTheme({
@@ -11,13 +9,13 @@ export function createTheme({
   windowWidth,
   isReducedMotion,
 }) {
-  const paperTheme = PAPER_THEMES[colorScheme];
   const { colors, tones } = COLOR_SCHEMES[colorScheme];
   const typography = createTypography(textScale, windowWidth);
   return {
-    ...paperTheme,
-    colors: { ...paperTheme.colors, ...colors, onSurface: colors.text },
-    fonts: { ...paperTheme.fonts, ...typography },
+    ...DefaultTheme,
+    dark: colorScheme === 'dark',
+    colors: { ...DefaultTheme.colors, ...colors, onSurface: colors.text },
+    fonts: { ...DefaultTheme.fonts, ...typography },
     animation: { scale: isReducedMotion ? 0 : 1 },
     tones,
     textScale,

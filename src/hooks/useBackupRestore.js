@@ -1,16 +1,16 @@
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useRestartApp } from '../context/RestartContext';
 import { useServices } from '../context/ServicesContext';
-import { useSnackbar } from '../context/SnackbarContext';
 import { BackupError } from '../domain/backup/parseBackup';
-import { readBackupFile } from '../services/backup';
-import { restoreAndRestart } from '../store/dataManagement';
+import { readBackupFile, restoreBackup } from '../services/backup';
 
-/** The restore flow. `stage` is 'idle', 'picking', 'checking', 'ready' or 'restoring'. */
+/**
+ * The restore flow. It keeps the backup in component state, since it is too large for the query
+ * cache. `stage` is 'idle', 'picking', 'checking', 'ready' or 'restoring'.
+ */
 export function useBackupRestore() {
   const services = useServices();
-  const dispatch = useDispatch();
-  const showSnackbar = useSnackbar();
+  const restartApp = useRestartApp();
   const [state, setState] = useState({ stage: 'idle' });
 
   /** Enters `stage` and returns the callback that reports its progress. */
@@ -36,8 +36,8 @@ export function useBackupRestore() {
 
   async function restoreChosenBackup() {
     try {
-      await dispatch(restoreAndRestart(state.backup, startStage('restoring')));
-      showSnackbar({ message: 'Your backup is restored.' });
+      await restoreBackup(services, state.backup, startStage('restoring'));
+      restartApp('Your backup is restored.');
     } catch {
       setState({ ...state, errorCode: 'notSaved' });
     }

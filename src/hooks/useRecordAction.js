@@ -1,10 +1,7 @@
 import { useRef } from 'react';
-import { useServices } from '../context/ServicesContext';
 import { useSnackbar } from '../context/SnackbarContext';
 import { useHaptics } from './useHaptics';
-
-// A hand with a tremor often taps twice within this interval.
-const REPEAT_TAP_INTERVAL_MS = 500;
+import { useRepeatTapGuard } from './useRepeatTapGuard';
 
 export const SAVE_FAILURE_MESSAGE =
   'Nothing was saved. Your phone may be low on storage. Please try again.';
@@ -14,11 +11,11 @@ export const SAVE_FAILURE_MESSAGE =
  * tap, confirms with a haptic and `message`, offers `undo(result)`, and reports a failure.
  * `write` and `undo` return promises that reject on failure. It resolves to true after a write.
  */
-export function useRecordAction(repeatIntervalMs = REPEAT_TAP_INTERVAL_MS) {
-  const { clock } = useServices();
+export function useRecordAction(repeatIntervalMs) {
+  const acceptTap = useRepeatTapGuard(repeatIntervalMs);
   const showSnackbar = useSnackbar();
   const triggerHaptic = useHaptics();
-  const lastTap = useRef({ tappedAt: -Infinity, isPending: false });
+  const isPendingRef = useRef(false);
 
   function reportFailure() {
     triggerHaptic('warning');
@@ -26,14 +23,10 @@ export function useRecordAction(repeatIntervalMs = REPEAT_TAP_INTERVAL_MS) {
   }
 
   return async function recordAction({ write, message, undo }) {
-    const tappedAt = clock.getNow();
-    if (
-      lastTap.current.isPending ||
-      Math.abs(tappedAt - lastTap.current.tappedAt) < repeatIntervalMs
-    ) {
+    if (isPendingRef.current || !acceptTap()) {
       return false;
     }
-    lastTap.current = { tappedAt, isPending: true };
+    isPendingRef.current = true;
     try {
       const result = await write();
       triggerHaptic('success');
@@ -48,7 +41,7 @@ export function useRecordAction(repeatIntervalMs = REPEAT_TAP_INTERVAL_MS) {
       reportFailure();
       return false;
     } finally {
-      lastTap.current.isPending = false;
+      isPendingRef.current = false;
     }
   };
 }

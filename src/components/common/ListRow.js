@@ -62,8 +62,8 @@ export function ListRow({
         </View>
       )}
       {textBlock}
-      {!leadingElement && trailingElement && (
-        <View style={styles.row}>{trailingElement}</View>
+      {!leadingElement && trailing && (
+        <View style={styles.row}>{trailing}</View>
       )}
     </Container>
   );

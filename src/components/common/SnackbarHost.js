@@ -7,9 +7,9 @@ import {
   RADIUS,
   SPACING,
 } from '../../config/layout';
-import { useServices } from '../../context/ServicesContext';
 import { SnackbarContext } from '../../context/SnackbarContext';
 import { ThemeScope, useAppTheme } from '../../context/ThemeContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -20,6 +20,7 @@ const BOTTOM_OFFSET = 80;
 
 function SnackbarContent({ message, onUndo, onDismiss }) {
   const { colors, isLargeText } = useAppTheme();
+  useAnnouncement(message);
 
   function handleUndo() {
     onDismiss();
@@ -55,21 +56,18 @@ function SnackbarContent({ message, onUndo, onDismiss }) {
 }
 
 /** Shows the latest message passed to `useSnackbar()` above `children`. */
-export function SnackbarHost({ children }) {
-  const { accessibility } = useServices();
-  const [snackbar, setSnackbar] = useState(null);
-  const handleDismiss = () => setSnackbar(null);
-  const showSnackbar = useCallback(
-    ({ message, onUndo }) => {
-      accessibility.announceMessage(message);
-      setSnackbar(previous => ({
-        message,
-        onUndo,
-        id: (previous?.id ?? 0) + 1,
-      }));
-    },
-    [accessibility],
+export function SnackbarHost({ initialMessage, children }) {
+  const [snackbar, setSnackbar] = useState(
+    initialMessage && { message: initialMessage, id: 0 },
   );
+  const handleDismiss = () => setSnackbar(null);
+  const showSnackbar = useCallback(({ message, onUndo }) => {
+    setSnackbar(previous => ({
+      message,
+      onUndo,
+      id: (previous?.id ?? 0) + 1,
+    }));
+  }, []);
 
   return (
     <SnackbarContext value={showSnackbar}>

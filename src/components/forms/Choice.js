@@ -26,6 +26,7 @@ export function Choice({
   const { colors, isLargeText } = useAppTheme();
   const contentColor = isSelected ? colors.onPrimary : colors.text;
   const isColumn = layout === 'column';
+  const hasLeadingCheck = isSelected && (!isColumn || isLargeText);
   return (
     <Touchable
       role={role}
@@ -46,18 +47,15 @@ export function Choice({
         },
       ]}
     >
-      {icon ? (
+      {leading}
+      {icon && !hasLeadingCheck && (
         <Icon
           name={icon}
           size={28}
           color={isSelected ? contentColor : colors.primary}
         />
-      ) : (
-        leading
       )}
-      {isSelected && (!isColumn || isLargeText) && (
-        <Icon name="check" size={22} color={contentColor} />
-      )}
+      {hasLeadingCheck && <Icon name="check" size={22} color={contentColor} />}
       <View style={[styles.text, isColumn && styles.columnText]}>
         <AppText
           variant={layout === 'chips' ? 'secondaryStrong' : 'bodyStrong'}
@@ -74,7 +72,7 @@ export function Choice({
           </AppText>
         )}
       </View>
-      {isSelected && isColumn && !isLargeText && (
+      {isSelected && !hasLeadingCheck && (
         <Icon name="check" color={contentColor} />
       )}
     </Touchable>

@@ -56,7 +56,7 @@ export function ChoiceGroup({
             layout={effectiveLayout}
             style={
               effectiveLayout === 'row' &&
-              (options.length % 2 === 0 ? styles.halfWidth : styles.thirdWidth)
+              (options.length === 3 ? styles.thirdWidth : styles.halfWidth)
             }
             role={isMultiple ? 'checkbox' : 'radio'}
             isSelected={isSelected(optionValue)}

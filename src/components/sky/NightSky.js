@@ -131,5 +131,5 @@ export function NightSky() {
 
 const styles = StyleSheet.create({
   shootingStar: { position: 'absolute', top: 0, right: '12%' },
-  moon: { position: 'absolute', right: '29%', bottom: 28 },
+  moon: { position: 'absolute', right: '29%', bottom: 12 },
 });

@@ -1,7 +1,9 @@
+import { useAppTheme } from '../../context/ThemeContext';
 import { getTrailingRange } from '../../domain/dates';
 import { isMedicationCurrent } from '../../domain/medications';
 import { useEntryTimeFormatter } from '../../hooks/useEntryTimeFormatter';
 import { useToday } from '../../hooks/useNow';
+import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { useListMedicationsQuery } from '../../store/medicationApi';
 import {
   useListUseHistoryQuery,
@@ -9,10 +11,15 @@ import {
 } from '../../store/medicationUseApi';
 import { formatCount } from '../../utils/formatText';
 import { AppText } from '../common/AppText';
-import { ListCard } from '../common/Card';
-import { MedicationRow } from '../medications/MedicationRow';
+import { Card } from '../common/Card';
+import { ListRow } from '../common/ListRow';
+import { LogUseButton } from '../medications/LogUseButton';
+import { MedicationBadge } from '../medications/MedicationBadge';
+import { StyleSheet } from 'react-native';
 
 function RescueMedicationCard({ medication, today }) {
+  const { isCompact } = useAppTheme();
+  const formatTime = useTimeFormatter();
   const formatEntryTime = useEntryTimeFormatter();
   const { data: todayUses } = useListUsesQuery(getTrailingRange(today, 1));
   const { data: [lastUse] = [] } = useListUseHistoryQuery({
@@ -22,22 +29,22 @@ function RescueMedicationCard({ medication, today }) {
   const useCount = todayUses?.filter(
     use => use.medicationId === medication.id,
   ).length;
-  const countText =
-    useCount === 0
-      ? 'No uses logged today'
-      : `${formatCount(useCount, 'use')} today`;
+  const button = <LogUseButton medication={medication} />;
   return (
-    <ListCard>
-      <MedicationRow
-        medication={medication}
-        subtitle={todayUses ? countText : 'Rescue medication'}
-        canLogUse
+    <Card>
+      <ListRow
+        leading={<MedicationBadge type={medication.type} isRescue />}
+        title={medication.name}
+        subtitle={todayUses && `${formatCount(useCount, 'use')} today`}
+        trailing={!isCompact && button}
+        style={styles.row}
       >
         {lastUse && (
-          <AppText variant="secondary">{`Last: ${formatEntryTime(lastUse)}`}</AppText>
+          <AppText variant="secondary">{`Last: ${lastUse.localDate === today ? formatTime(lastUse.localTime) : formatEntryTime(lastUse)}`}</AppText>
         )}
-      </MedicationRow>
-    </ListCard>
+      </ListRow>
+      {isCompact && button}
+    </Card>
   );
 }
 
@@ -58,3 +65,5 @@ export function RescueMedications() {
       />
     ));
 }
+
+const styles = StyleSheet.create({ row: { padding: 0 } });

@@ -2,7 +2,6 @@ import { useWatch } from 'react-hook-form';
 import { AppText } from '../../components/common/AppText';
 import { ListCard } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
-import { DOSE_STATUS_MARKS } from '../../components/doses/DoseStatusLabel';
 import { ChoiceGroup } from '../../components/forms/ChoiceGroup';
 import { DateTimeFields } from '../../components/forms/DateTimeFields';
 import { FormField } from '../../components/forms/FormField';
@@ -20,9 +19,9 @@ import { formatList } from '../../utils/formatText';
 
 const TITLE = 'Record a dose';
 const STATUS_OPTIONS = [
-  { value: 'taken', label: 'Taken', icon: DOSE_STATUS_MARKS.taken.icon },
-  { value: 'skipped', label: 'Skipped', icon: DOSE_STATUS_MARKS.skipped.icon },
-  { value: 'due', label: 'Not recorded', icon: 'circle-outline' },
+  { value: 'taken', label: 'Taken' },
+  { value: 'skipped', label: 'Skipped' },
+  { value: 'due', label: 'Not recorded' },
 ];
 
 /** `doses` share one date and time. */

@@ -80,7 +80,7 @@ function MedicationForm({ medication }) {
         component={ChoiceGroup}
         label="Type"
         options={TYPE_OPTIONS}
-        layout="chips"
+        layout="row"
         dependentNames={['scheduleKind']}
       />
       {type === 'inhaler' && (

@@ -1,21 +1,21 @@
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
 import { Button } from '../../components/common/Button';
 import { ListCard } from '../../components/common/Card';
 import { ListRow } from '../../components/common/ListRow';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { TextField } from '../../components/forms/TextField';
-import { useSnackbar } from '../../context/SnackbarContext';
-import { deleteAndRestart } from '../../store/dataManagement';
+import { useRestartApp } from '../../context/RestartContext';
+import { useServices } from '../../context/ServicesContext';
+import { deleteAllData } from '../../services/deleteAllData';
 
 const CONFIRMATION_WORD = 'DELETE';
 const WARNING =
   'This erases your medications, entries, action plan and settings from this phone, and stops all reminders. Copies that you shared are not erased.';
 
 export function DeleteDataScreen({ navigation }) {
-  const dispatch = useDispatch();
-  const showSnackbar = useSnackbar();
+  const services = useServices();
+  const restartApp = useRestartApp();
   const [typedText, setTypedText] = useState('');
   const [isDeleting, setIsDeleting] = useState(false);
   const typedWord = typedText.trim();
@@ -23,12 +23,10 @@ export function DeleteDataScreen({ navigation }) {
   async function handleDelete() {
     setIsDeleting(true);
     try {
-      await dispatch(deleteAndRestart());
-      showSnackbar({ message: 'All your data was deleted.' });
+      await deleteAllData(services);
+      restartApp('All your data was deleted.');
     } catch {
-      showSnackbar({
-        message: 'Not everything could be deleted. Please try again.',
-      });
+      restartApp('Not everything could be deleted. Please try again.');
     }
   }
 

@@ -2,7 +2,7 @@ import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
-import { useShareBackupMutation } from '../../store/dataManagement';
+import { useShareBackupMutation } from '../../store/backupApi';
 
 const INTRODUCTION =
   'This phone holds the only copy of your records. A backup is one file with all of them. Keep it somewhere other than this phone.';

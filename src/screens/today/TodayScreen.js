@@ -32,8 +32,8 @@ export function TodayScreen({ navigation }) {
       <BaselineChangeCard />
       <TimeZoneNotice />
       <TodayReminderNotice />
-      <TodayDoses />
       <RescueMedications />
+      <TodayDoses />
       <SupplyAlerts />
       <SmokeFreeCard />
       <QuickLogLinks />
