@@ -2,6 +2,19 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// React Native's standard import transform. Expo's default makes a getter for every export.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: false, inlineRequires: false },
+});
+
+// Without 'module', @hookform/resolvers adds CommonJS copies of react-hook-form and valibot.
+config.resolver.resolverMainFields = [
+  'react-native',
+  'browser',
+  'module',
+  'main',
+];
+
 // Only the dev server calls this, so release builds work without dev/.
 config.server.enhanceMiddleware = metroMiddleware =>
   require('./dev/server').addPreviewRoutes(metroMiddleware);
