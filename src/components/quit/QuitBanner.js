@@ -13,6 +13,16 @@ import { ScreenHeader } from '../common/ScreenHeader';
 // The header's title shares its row with two buttons.
 const MAX_HEADER_TEXT_SCALE = 1.5;
 
+// On a phone, the line height of nested text can apply to the whole line and clip the larger text.
+function MinorUnitText({ text }) {
+  const { lineHeight } = useAppTheme().fonts.display;
+  return (
+    <AppText variant="subheading" style={{ lineHeight }}>
+      {text.replace(' ', '\u00A0')}
+    </AppText>
+  );
+}
+
 function getBannerProps({ quitState, progress, now }) {
   if (!quitState) {
     return {
@@ -33,12 +43,7 @@ function getBannerProps({ quitState, progress, now }) {
   return {
     title: (
       <>
-        {majorPart}{' '}
-        {minorPart && (
-          <AppText variant="subheading">
-            {minorPart.replace(' ', '\u00A0')}
-          </AppText>
-        )}
+        {majorPart} {minorPart && <MinorUnitText text={minorPart} />}
       </>
     ),
     titleVariant: 'display',
