@@ -22,6 +22,17 @@ const HANGING_ARM = [SHOULDER, [155, 133], [160, 160]];
 const RESTING_ARM = [SHOULDER, [156, 132], [144, 151]];
 const CROSSED_ARM = [SHOULDER, [143, 134], [117, 118]];
 
+/** `children` are drawn on both sides. */
+function StillBodyAndHead({ children }) {
+  return (
+    <StillLayer>
+      <FrontBody person={WOMAN} />
+      <FrontHead person={WOMAN} />
+      <BothSides>{children}</BothSides>
+    </StillLayer>
+  );
+}
+
 /** A turn is drawn as parallax: the face moves farthest, and the back of the head least. */
 function TurningHead({ shiftX }) {
   return (
@@ -42,17 +53,13 @@ function TurningHead({ shiftX }) {
 export function ShoulderRolls() {
   return (
     <>
-      <StillLayer>
-        <FrontBody person={WOMAN} />
-        <FrontHead person={WOMAN} />
-        <BothSides>
-          <MotionArrow
-            path="M166 104a17 17 0 1 1 20 8"
-            tip={[185, 112]}
-            angle={155}
-          />
-        </BothSides>
-      </StillLayer>
+      <StillBodyAndHead>
+        <MotionArrow
+          path="M166 104a17 17 0 1 1 20 8"
+          tip={[185, 112]}
+          angle={155}
+        />
+      </StillBodyAndHead>
       <MovingLayer shift={[0, -12]}>
         <BothSides>
           <Path d="M131 104l12-8 4 24h-16z" fill={WOMAN.top} />
@@ -82,17 +89,9 @@ export function ChestOpener() {
   const arm = <Arm person={WOMAN} joints={HANGING_ARM} />;
   return (
     <>
-      <StillLayer>
-        <FrontBody person={WOMAN} />
-        <FrontHead person={WOMAN} />
-        <BothSides>
-          <MotionArrow
-            path="M180 178q22-10 31-34"
-            tip={[211, 144]}
-            angle={-68}
-          />
-        </BothSides>
-      </StillLayer>
+      <StillBodyAndHead>
+        <MotionArrow path="M180 178q22-10 31-34" tip={[211, 144]} angle={-68} />
+      </StillBodyAndHead>
       <MovingLayer pivot={SHOULDER} angle={-60}>
         {arm}
       </MovingLayer>
