@@ -81,7 +81,7 @@ export function listLoggedDays({ days, is24HourClock }, listEntries) {
     .filter(day => day.entries.length > 0);
 }
 
-/** One line for each exacerbation: "March 6 to March 10. Steroids, antibiotics. A note". */
+/** One line for each exacerbation: "March 6 to 10. Steroids, antibiotics. A note". */
 export function listExacerbationLines({ exacerbations, range }) {
   return exacerbations.map(exacerbation =>
     [

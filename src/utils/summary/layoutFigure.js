@@ -2,8 +2,8 @@
  * The geometry of the 30-day figure, for the preview and the PDF. A panel has `ticks`, `bars` and
  * `points` in its own coordinates, and all panels share one x scale.
  */
-import { scaleLinear } from 'd3-scale';
 import { SPUTUM_COLOR_LABELS } from '../../content/sputum';
+import { getValueFraction } from '../../domain/charts';
 import { groupBy } from '../../domain/collections';
 import { LOW_SPO2_THRESHOLD } from '../../domain/readings';
 
@@ -15,9 +15,13 @@ const MIN_BAR_HEIGHT = 1.5;
 const SPUTUM_ROW_LABELS = { ...SPUTUM_COLOR_LABELS, blood: 'Blood' };
 const SPUTUM_ROWS = Object.keys(SPUTUM_ROW_LABELS);
 
+function createYScale(valueRange, [bottom, top]) {
+  return value => bottom - getValueFraction(value, valueRange) * (bottom - top);
+}
+
 function layoutBars(samples, maxValue, { rowHeight }) {
   const height = rowHeight * 4;
-  const getY = scaleLinear([0, maxValue], [height - rowHeight / 2, rowHeight]);
+  const getY = createYScale([0, maxValue], [height - rowHeight / 2, rowHeight]);
   return {
     height,
     ticks: [0, maxValue].map(value => ({ label: value, y: getY(value) })),
@@ -74,7 +78,7 @@ function layoutSpo2({ days }, { getX, rowHeight }) {
     MAX_SPO2_AXIS_MIN,
     ...samples.map(sample => sample.value),
   );
-  const getY = scaleLinear(
+  const getY = createYScale(
     [minValue, 100],
     [height - rowHeight / 2, rowHeight / 2],
   );

@@ -37,6 +37,13 @@ it('draws a visible bar for breathlessness 0', () => {
   expect(breathlessness.bars[0].height).toBeGreaterThan(0);
 });
 
+it('draws a bar of half the height for half the value', () => {
+  const [halfBar, fullBar] = layoutPanels({
+    checkIns: [{ breathlessness: 5 }, { breathlessness: 10 }],
+  }).breathlessness.bars;
+  expect(halfBar.height).toBe(fullBar.height / 2);
+});
+
 it('plots the lowest SpO2 of a day for each oxygen use', () => {
   const { spo2 } = layoutPanels({
     readings: [
