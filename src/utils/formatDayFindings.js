@@ -4,12 +4,14 @@ import { formatList } from './formatText';
 /** "Today you recorded chest pain and an oxygen level of 84%", or null without a finding. */
 export function formatDayFindings({
   emergencySymptoms,
+  clinicianSymptoms,
   hasBlood,
   lowSpo2,
   peakZone,
 }) {
+  const symptoms = [...emergencySymptoms, ...clinicianSymptoms];
   const phrases = [
-    ...emergencySymptoms.map(symptom => SYMPTOM_LABELS[symptom].toLowerCase()),
+    ...symptoms.map(symptom => SYMPTOM_LABELS[symptom].toLowerCase()),
     hasBlood && 'blood in your mucus',
     lowSpo2 !== null && `an oxygen level of ${lowSpo2}%`,
     peakZone !== 'green' && `a ${peakZone} zone check-in`,

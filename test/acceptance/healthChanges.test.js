@@ -78,6 +78,20 @@ describe('clinician reminder on Today', () => {
     );
   });
 
+  test('appears for fever', async () => {
+    await addReading({ symptoms: ['fever'] });
+    await renderApp({ services });
+    expect(screen.getByText('Today you recorded fever')).toBeVisible();
+  });
+
+  test('appears for a sputum color finding', async () => {
+    await insertSputumEntries(services.database, [
+      createSputumEntry(`${TODAY}T08:00`, { color: 'green' }),
+    ]);
+    await renderApp({ services });
+    expect(screen.getByText('You noted green mucus')).toBeVisible();
+  });
+
   test('ends at midnight', async () => {
     await addReading({ spo2: 84 });
     await renderApp({ services });

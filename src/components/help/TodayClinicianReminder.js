@@ -1,5 +1,6 @@
 import { LOW_SPO2_DETAIL } from '../../content/symptoms';
 import { getDayFindings } from '../../domain/dayFindings';
+import { useColorFinding } from '../../hooks/useColorFinding';
 import { useToday } from '../../hooks/useNow';
 import { useGetCheckInQuery } from '../../store/checkInApi';
 import { useListReadingsQuery } from '../../store/readingApi';
@@ -17,9 +18,12 @@ export function TodayClinicianReminder() {
   const { currentData: readings = [] } = useListReadingsQuery(range);
   const { currentData: sputumEntries = [] } = useListSputumEntriesQuery(range);
   const findings = getDayFindings({ checkIn, readings, sputumEntries });
-  const title = formatDayFindings(findings);
+  const colorFinding = useColorFinding(sputumEntries.at(-1));
+  const title = [formatDayFindings(findings), colorFinding]
+    .filter(Boolean)
+    .join('. ');
 
-  if (title === null) {
+  if (title === '') {
     return null;
   }
   if (findings.emergencySymptoms.length > 0 || findings.hasBlood) {
