@@ -11,6 +11,7 @@ const CENTER = WIDTH / 2;
 const ARC_RADIUS = 120;
 const ARC_WIDTH = 22;
 const SEGMENT_GAP = 0.03;
+const MAX_INNER_TEXT_SCALE = 1.4;
 
 /** `position` counts categories from the left end of the arc: 1.5 is the middle of the second. */
 function getArcPoint(position) {
@@ -35,7 +36,8 @@ function getMarkerPosition(aqi, category) {
 
 /** A half circle with one segment for each category, a marker at `aqi`, and the number inside. */
 export function AqiGauge({ aqi }) {
-  const { colors, isLargeText } = useAppTheme();
+  const { colors, isLargeText, textScale } = useAppTheme();
+  const isTextInside = !isLargeText && textScale <= MAX_INNER_TEXT_SCALE;
   const category = getAqiCategory(aqi);
   const marker = getArcPoint(getMarkerPosition(aqi, category));
   return (
@@ -76,7 +78,7 @@ export function AqiGauge({ aqi }) {
           />
         </Svg>
       </View>
-      <View style={!isLargeText && styles.innerText}>
+      <View style={isTextInside && styles.innerText}>
         <AppText variant="display" align="center">
           {aqi}
         </AppText>
