@@ -74,10 +74,6 @@ function FoodLookup({ barcode, navigation }) {
         title={problem.title}
         message={problem.message}
       >
-        <AppText
-          variant="secondary"
-          align="center"
-        >{`Barcode ${barcode}`}</AppText>
         {!isNotFound && (
           <Button label="Retry" icon="refresh" onPress={handleRetry} />
         )}
@@ -114,6 +110,11 @@ function FoodLookup({ barcode, navigation }) {
       }
     >
       {renderContent()}
+      {!product && (
+        <AppText variant="secondary" align="center">
+          Barcode {barcode}
+        </AppText>
+      )}
     </Screen>
   );
 }
