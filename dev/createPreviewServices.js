@@ -1,5 +1,6 @@
 import { get as getStoredValue, set as setStoredValue } from 'idb-keyval';
 import initSqlJs from 'sql.js';
+import { DAY_MS } from '../src/domain/dates';
 import { createFakeDatabaseFile } from '../test/fakes/createFakeDatabaseFile';
 import { createFakeServices } from '../test/fakes/createFakeServices';
 import { createFakeSettingsStorage } from '../test/fakes/createFakeSettingsStorage';
@@ -48,6 +49,9 @@ export async function createPreviewServices(query) {
   if (query.scenario) {
     await seedScenario(services, query.scenario);
   }
+  services.clock.setNow(
+    services.clock.getNow() + Number(query.closedDays ?? 0) * DAY_MS,
+  );
   STORAGE_FAULTS[query.storage]?.(services);
   return connectBrowserFeatures(services);
 }

@@ -40,6 +40,7 @@ async function startPreview() {
   );
 }
 
+performance.mark('bundleEvaluated');
 startPreview().catch(error => {
   document.body.textContent = error.message;
   throw error;

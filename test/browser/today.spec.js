@@ -1,0 +1,37 @@
+const { expect, test } = require('@playwright/test');
+const { getPreviewUrl } = require('../../scripts/lib/devServer');
+const { openPreview } = require('./preview');
+
+for (const fontScale of [1, 1.3, 2, 3.571]) {
+  test(`"Short of breath?" is on the first screenful of a small phone at fontScale ${fontScale}`, async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await openPreview(page, { screen: 'Today', fontScale });
+    await expect(
+      page.getByRole('button', { name: 'Short of breath?' }),
+    ).toBeInViewport({ ratio: 1 });
+  });
+}
+
+test('content keeps a readable width on a tablet', async ({ page }) => {
+  await page.setViewportSize({ width: 1024, height: 1366 });
+  await openPreview(page, { screen: 'Today', frame: 'off' });
+  const { width } = await page
+    .getByRole('button', { name: 'Short of breath?' })
+    .boundingBox();
+  expect(width).toBeLessThanOrEqual(640);
+});
+
+test('the wide preview applies its clock control to the framed app', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await page.goto(
+    `${getPreviewUrl()}?scenario=empty&screen=Today&now=2027-03-02T09:00&build=production`,
+  );
+  const app = page.frameLocator('iframe');
+  await app.getByText('Tuesday, March 2').waitFor();
+  await page.getByRole('button', { name: '+1 day' }).click();
+  await expect(app.getByText('Wednesday, March 3')).toBeVisible();
+});
