@@ -5,8 +5,6 @@ const ESM_PACKAGES = [
   '@notifee',
   'expo[^/]*',
   'uuid',
-  'd3-[^/]*',
-  'internmap',
   '@reduxjs',
   'react-redux',
   'immer',

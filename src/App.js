@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -21,16 +21,27 @@ export function App({ services, initialRoute, initialMetrics }) {
   const [instance, setInstance] = useState(() => ({
     id: 0,
     store: createStore(services),
-    initialRoute,
   }));
+  const [requestedRoute, setRequestedRoute] = useState(initialRoute);
+
+  useEffect(
+    () =>
+      services.launcher.watchRescueShortcut(() =>
+        setRequestedRoute({
+          name: 'RescueBreathing',
+          params: { requestedAt: services.clock.getNow() },
+        }),
+      ),
+    [services],
+  );
 
   function restartApp(message) {
     setInstance({
       id: instance.id + 1,
       store: createStore(services),
-      initialRoute: { name: 'Today' },
       message,
     });
+    setRequestedRoute({ name: 'Today' });
   }
 
   return (
@@ -43,7 +54,10 @@ export function App({ services, initialRoute, initialMetrics }) {
                 <SnackbarHost initialMessage={instance.message}>
                   <DialogHost>
                     <RestartContext value={restartApp}>
-                      <AppNavigation initialRoute={instance.initialRoute} />
+                      <AppNavigation
+                        requestedRoute={requestedRoute}
+                        onRouteRequest={setRequestedRoute}
+                      />
                     </RestartContext>
                   </DialogHost>
                 </SnackbarHost>

@@ -1,8 +1,11 @@
+import { AQI_GUIDE } from './airQuality';
 import { ARTICLES } from './articles';
+import { EMERGENCY_GUIDE } from './emergency';
 import { INHALER_DEVICES } from './inhalers';
 import { MILESTONES } from './milestones';
 import { RECOVERY_POSITIONS } from './recoveryPositions';
 import { TECHNIQUES } from './techniques';
+import { OXIMETER_GUIDE, QUIT_GUIDE } from './trackerGuides';
 
 function collectSourceIds(items) {
   return [...new Set(items.flatMap(item => item.sourceIds))].sort();
@@ -14,7 +17,7 @@ export const SOURCE_GROUPS = [
     id: 'milestones',
     title: 'Quit-smoking milestones',
     icon: 'smoking-off',
-    sourceIds: collectSourceIds(MILESTONES),
+    sourceIds: collectSourceIds([...MILESTONES, QUIT_GUIDE]),
   },
   {
     id: 'articles',
@@ -33,5 +36,11 @@ export const SOURCE_GROUPS = [
     title: 'Breathe & Move',
     icon: 'weather-windy',
     sourceIds: collectSourceIds([...TECHNIQUES, ...RECOVERY_POSITIONS]),
+  },
+  {
+    id: 'guides',
+    title: 'Safety and air guides',
+    icon: 'lifebuoy',
+    sourceIds: collectSourceIds([EMERGENCY_GUIDE, OXIMETER_GUIDE, AQI_GUIDE]),
   },
 ];

@@ -8,21 +8,19 @@ import { useGetPreferencesQuery } from '../store/preferencesApi';
 import { useGetProfileQuery } from '../store/profileApi';
 import { RootNavigator } from './RootNavigator';
 
-/** Loads the profile behind the splash, then shows onboarding, the app or the recovery screen. */
-export function AppNavigation({ initialRoute }) {
+/**
+ * Loads the profile behind the splash, then shows onboarding, the app or the recovery screen. A
+ * `requestedRoute` skips the splash, and is set to null once it is open.
+ */
+export function AppNavigation({ requestedRoute, onRouteRequest }) {
   const { colors } = useAppTheme();
   const profileQuery = useGetProfileQuery();
   const preferencesQuery = useGetPreferencesQuery();
-  const [isSplashFinished, setIsSplashFinished] = useState(
-    Boolean(initialRoute),
-  );
+  const [isSplashFinished, setIsSplashFinished] = useState(false);
   const finishSplash = useCallback(() => setIsSplashFinished(true), []);
-  const [requestedRoute, setRequestedRoute] = useState(initialRoute);
-  const clearRequestedRoute = useCallback(() => setRequestedRoute(null), []);
-  const handleRouteRequest = useCallback(route => {
-    setRequestedRoute(route);
-    setIsSplashFinished(true);
-  }, []);
+  if (requestedRoute && !isSplashFinished) {
+    finishSplash();
+  }
   const isLoaded = !profileQuery.isLoading && !preferencesQuery.isLoading;
 
   function renderNavigator(mode, failure) {
@@ -31,7 +29,7 @@ export function AppNavigation({ initialRoute }) {
         key={mode}
         mode={mode}
         requestedRoute={requestedRoute}
-        onRouteOpened={clearRequestedRoute}
+        onRouteOpened={() => onRouteRequest(null)}
         failure={failure}
       />
     );
@@ -55,7 +53,7 @@ export function AppNavigation({ initialRoute }) {
     <>
       <SystemEvents
         isOnboarded={Boolean(profileQuery.data)}
-        onRouteRequest={handleRouteRequest}
+        onRouteRequest={onRouteRequest}
       />
       <View
         aria-hidden={!isSplashFinished}

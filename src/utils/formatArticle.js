@@ -1,10 +1,9 @@
 import { calculateReadingMinutes, listBodyLines } from '../domain/articles';
 import { formatFullDate } from './formatDate';
+import { formatSpokenLines } from './formatText';
 
 export const KEY_POINTS_HEADING = 'Key points';
 export const CONTACT_HEADING = 'When to contact your clinician';
-
-const SENTENCE_END_PATTERN = /[.?!]"?$/;
 
 /** "3 min read" */
 export function formatReadingTime(article) {
@@ -17,9 +16,9 @@ export function formatReviewNote(reviewedOn) {
     : 'Not yet reviewed by a respiratory therapist';
 }
 
-/** The whole article as plain text. Each line ends as a sentence, so speech pauses after a heading. */
+/** The whole article as plain text. */
 export function formatArticleText(article) {
-  return [
+  return formatSpokenLines([
     article.title,
     formatReviewNote(article.reviewedOn),
     KEY_POINTS_HEADING,
@@ -27,7 +26,5 @@ export function formatArticleText(article) {
     ...listBodyLines(article.body),
     CONTACT_HEADING,
     ...article.contactReasons,
-  ]
-    .map(line => (SENTENCE_END_PATTERN.test(line) ? line : `${line}.`))
-    .join('\n');
+  ]);
 }

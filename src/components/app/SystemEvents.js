@@ -4,24 +4,13 @@ import { useReminderEvents } from '../../hooks/useReminderEvents';
 import { useScheduleSync } from '../../hooks/useScheduleSync';
 
 /**
- * Reacts to the phone: launch, resume, the clock, notifications and the launcher shortcut. It is a
+ * Reacts to the phone: launch, resume, the clock and notifications. It is a
  * leaf component, so its state changes render nothing else.
  */
 export function SystemEvents({ isOnboarded, onRouteRequest }) {
-  const { launcher, clock, files } = useServices();
+  const { files } = useServices();
   useScheduleSync(isOnboarded);
   useReminderEvents(onRouteRequest);
-
-  useEffect(
-    () =>
-      launcher.watchRescueShortcut(() =>
-        onRouteRequest({
-          name: 'RescueBreathing',
-          params: { requestedAt: clock.getNow() },
-        }),
-      ),
-    [launcher, clock, onRouteRequest],
-  );
 
   // A share target may still be reading an export when the sheet closes, so deletion waits until now.
   useEffect(() => {

@@ -19,7 +19,12 @@ export function DateBadge({ localDate }) {
       >
         {date.format('MMM')}
       </AppText>
-      <AppText variant="title" align="center" color={content} style={styles.day}>
+      <AppText
+        variant="title"
+        align="center"
+        color={content}
+        style={styles.day}
+      >
         {date.format('D')}
       </AppText>
     </View>

@@ -1,5 +1,5 @@
 import { COACH_TITLE } from '../../content/inhalers/coach';
-import { formatSpokenLines } from '../../utils/formatInhaler';
+import { formatSpokenLines } from '../../utils/formatText';
 import { AppText } from '../common/AppText';
 import { Screen } from '../common/Screen';
 import { SectionHeader } from '../common/SectionHeader';

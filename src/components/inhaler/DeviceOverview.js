@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { COACH_TITLE, LEAFLET_NOTE } from '../../content/inhalers/coach';
 import { formatReviewNote } from '../../utils/formatArticle';
-import { formatSpokenLines } from '../../utils/formatInhaler';
+import { formatSpokenLines } from '../../utils/formatText';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';

@@ -6,7 +6,7 @@ import { useHaptics } from '../../hooks/useHaptics';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useNarration } from '../../hooks/useNarration';
 import { useRepeatTapGuard } from '../../hooks/useRepeatTapGuard';
-import { formatSpokenLines } from '../../utils/formatInhaler';
+import { formatSpokenLines } from '../../utils/formatText';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { IconButton } from '../common/IconButton';

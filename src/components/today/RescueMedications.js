@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useAppTheme } from '../../context/ThemeContext';
 import { getTrailingRange } from '../../domain/dates';
 import { isMedicationCurrent } from '../../domain/medications';
@@ -15,7 +16,6 @@ import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { LogUseButton } from '../medications/LogUseButton';
 import { MedicationBadge } from '../medications/MedicationBadge';
-import { StyleSheet } from 'react-native';
 
 function RescueMedicationCard({ medication, today }) {
   const { isCompact } = useAppTheme();

@@ -11,7 +11,7 @@ import { TypeChooser } from '../../components/inhaler/TypeChooser';
 import { findInhalerDevice } from '../../content/inhalers';
 import { COACH_ENDING } from '../../content/inhalers/coach';
 import { formatReviewNote } from '../../utils/formatArticle';
-import { formatSpokenLines } from '../../utils/formatInhaler';
+import { formatSpokenLines } from '../../utils/formatText';
 
 // The mistakes page shows correct use, so that nobody copies a picture of an error.
 const TOPIC_SCENE_IDS = {

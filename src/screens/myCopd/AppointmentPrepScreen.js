@@ -17,7 +17,11 @@ import { formatAppointmentStart } from '../../utils/formatAppointment';
 const NO_APPOINTMENT_MESSAGE =
   'No appointment is coming up. You can still write questions and share your summary.';
 
-function formatListenText({ appointment, questions, notes }, today, is24HourClock) {
+function formatListenText(
+  { appointment, questions, notes },
+  today,
+  is24HourClock,
+) {
   return [
     appointment
       ? `${appointment.clinicianName}, ${formatAppointmentStart(appointment, today, is24HourClock)}.`
@@ -61,9 +65,11 @@ export function AppointmentPrepScreen({ navigation, route }) {
       <QueryView query={prepQuery}>
         {({ appointment, questions, notes }) => (
           <>
-            {Boolean(requestedId) && requestedId !== appointmentId && prepQuery.currentData && (
-              <Notice message="The appointment that you opened was deleted." />
-            )}
+            {Boolean(requestedId) &&
+              requestedId !== appointmentId &&
+              prepQuery.currentData && (
+                <Notice message="The appointment that you opened was deleted." />
+              )}
             {appointment ? (
               <AppointmentCard appointment={appointment} today={today} />
             ) : (
@@ -86,7 +92,10 @@ export function AppointmentPrepScreen({ navigation, route }) {
                 onPress={handleOpenSummary}
               />
             </ListCard>
-            <QuestionSection appointmentId={appointmentId} questions={questions} />
+            <QuestionSection
+              appointmentId={appointmentId}
+              questions={questions}
+            />
             <NotesSection appointmentId={appointmentId} notes={notes} />
             {appointment && (
               <OtherAppointments appointmentId={appointmentId} today={today} />
