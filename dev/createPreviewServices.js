@@ -15,9 +15,20 @@ const STORAGE_FAULTS = {
     }),
 };
 
+const { port1, port2 } = new MessageChannel();
+
+// Unlike a timer, a message is not clamped to 4 ms. Statements run one at a time.
+function yieldToEventLoop() {
+  return new Promise(resolve => {
+    port1.onmessage = resolve;
+    port2.postMessage(null);
+  });
+}
+
 async function createPersistentStorage(SQL) {
   return {
     databaseFile: createFakeDatabaseFile(SQL, {
+      yieldToEventLoop,
       initialBytes: await getStoredValue('database'),
       saveBytes: bytes => setStoredValue('database', bytes),
     }),
@@ -32,7 +43,7 @@ async function createPersistentStorage(SQL) {
 export async function createPreviewServices(query) {
   const SQL = await initSqlJs({ locateFile: () => '/preview/sql-wasm.wasm' });
   const storage = query.scenario
-    ? { databaseFile: createFakeDatabaseFile(SQL) }
+    ? { databaseFile: createFakeDatabaseFile(SQL, { yieldToEventLoop }) }
     : await createPersistentStorage(SQL);
   const services = createFakeServices({
     ...storage,

@@ -1,6 +1,27 @@
+import { StyleSheet } from 'react-native';
 import { DefaultTheme } from 'react-native-paper';
 import { COLOR_SCHEMES } from './colors';
 import { createTypography, getTextDensity } from './typography';
+
+const TEXT_COLOR_ROLES = {
+  display: 'heading',
+  title: 'heading',
+  heading: 'heading',
+  subheading: 'heading',
+  secondary: 'secondaryText',
+  axis: 'secondaryText',
+};
+
+function createTextStyles(typography, colors) {
+  return StyleSheet.create(
+    Object.fromEntries(
+      Object.entries(typography).map(([variant, font]) => [
+        variant,
+        { ...font, color: colors[TEXT_COLOR_ROLES[variant] ?? 'text'] },
+      ]),
+    ),
+  );
+}
 
 /** Builds the Paper theme, extended with the app's colors, tones and scaled text styles. */
 export function createTheme({
@@ -17,6 +38,7 @@ export function createTheme({
     colors: { ...DefaultTheme.colors, ...colors, onSurface: colors.text },
     fonts: { ...DefaultTheme.fonts, ...typography },
     animation: { scale: isReducedMotion ? 0 : 1 },
+    textStyles: createTextStyles(typography, colors),
     tones,
     textScale,
     windowWidth,

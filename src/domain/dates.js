@@ -2,18 +2,24 @@
  * Calendar arithmetic. An instant is epoch milliseconds, a local date is 'YYYY-MM-DD' and a
  * local time is 'HH:mm'. Local dates and times sort and compare as strings.
  */
-import dayjs from 'dayjs';
 
 export const MINUTE_MS = 60 * 1000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+function padTwoDigits(number) {
+  return String(number).padStart(2, '0');
+}
+
+// These two run for every listed record, where dayjs's format is too slow.
 export function getLocalDate(instant) {
-  return dayjs(instant).format('YYYY-MM-DD');
+  const date = new Date(instant);
+  return `${date.getFullYear()}-${padTwoDigits(date.getMonth() + 1)}-${padTwoDigits(date.getDate())}`;
 }
 
 export function getLocalTime(instant) {
-  return dayjs(instant).format('HH:mm');
+  const date = new Date(instant);
+  return `${padTwoDigits(date.getHours())}:${padTwoDigits(date.getMinutes())}`;
 }
 
 /**
@@ -21,7 +27,9 @@ export function getLocalTime(instant) {
  * saving skips moves forward by the gap, and a time that it repeats is the first occurrence.
  */
 export function getInstant(localDate, localTime = '00:00') {
-  return dayjs(`${localDate}T${localTime}`).valueOf();
+  const [year, month, day] = localDate.split('-').map(Number);
+  const [hour, minute] = localTime.split(':').map(Number);
+  return new Date(year, month - 1, day, hour, minute).getTime();
 }
 
 // Date.parse reads a date-only string as UTC, where every day has 24 hours.

@@ -1,6 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useRecordDosesMutation } from '../store/doseApi';
 import { useRecordAction } from './useRecordAction';
+
+// The list does not show the request's state, so that state must not render it again.
+const MUTATION_OPTIONS = { selectFromResult: () => ({}) };
+
+const listIds = doses => doses.map(dose => dose.id);
 
 /**
  * The actions on listed doses. A whole list shares one instance, so the second tap of a tremor
@@ -9,31 +15,33 @@ import { useRecordAction } from './useRecordAction';
 export function useDoseActions() {
   const navigation = useNavigation();
   const recordAction = useRecordAction();
-  const [recordDoses] = useRecordDosesMutation();
-  const listIds = doses => doses.map(dose => dose.id);
-  const clearRecords = doses =>
-    recordDoses({
-      doseIds: listIds(doses),
-      status: 'due',
-      isCorrection: true,
-    }).unwrap();
+  const [recordDoses] = useRecordDosesMutation(MUTATION_OPTIONS);
 
-  return {
-    markDoses: (doses, status) =>
-      recordAction({
-        write: () => recordDoses({ doseIds: listIds(doses), status }).unwrap(),
-        message: `${doses.length === 1 ? doses[0].medicationName : `${doses.length} doses`} ${status}.`,
-        undo: () => clearRecords(doses),
-      }),
-    undoDose: dose =>
-      recordAction({
-        write: () => clearRecords([dose]),
-        message: `${dose.medicationName} is no longer recorded.`,
-      }),
-    recordLateDoses: doses =>
-      navigation.navigate('DoseForm', {
+  return useMemo(() => {
+    const clearRecords = doses =>
+      recordDoses({
         doseIds: listIds(doses),
-        status: 'taken',
-      }),
-  };
+        status: 'due',
+        isCorrection: true,
+      }).unwrap();
+    return {
+      markDoses: (doses, status) =>
+        recordAction({
+          write: () =>
+            recordDoses({ doseIds: listIds(doses), status }).unwrap(),
+          message: `${doses.length === 1 ? doses[0].medicationName : `${doses.length} doses`} ${status}.`,
+          undo: () => clearRecords(doses),
+        }),
+      undoDose: dose =>
+        recordAction({
+          write: () => clearRecords([dose]),
+          message: `${dose.medicationName} is no longer recorded.`,
+        }),
+      recordLateDoses: doses =>
+        navigation.navigate('DoseForm', {
+          doseIds: listIds(doses),
+          status: 'taken',
+        }),
+    };
+  }, [navigation, recordAction, recordDoses]);
 }

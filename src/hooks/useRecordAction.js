@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { useSnackbar } from '../context/SnackbarContext';
 import { useHaptics } from './useHaptics';
 import { useRepeatTapGuard } from './useRepeatTapGuard';
@@ -11,37 +11,40 @@ export const SAVE_FAILURE_MESSAGE =
  * tap, confirms with a haptic and `message`, offers `undo(result)`, and reports a failure.
  * `write` and `undo` return promises that reject on failure. It resolves to true after a write.
  */
-export function useRecordAction(repeatIntervalMs) {
-  const acceptTap = useRepeatTapGuard(repeatIntervalMs);
+export function useRecordAction() {
+  const acceptTap = useRepeatTapGuard();
   const showSnackbar = useSnackbar();
   const triggerHaptic = useHaptics();
   const isPendingRef = useRef(false);
 
-  function reportFailure() {
-    triggerHaptic('warning');
-    showSnackbar({ message: SAVE_FAILURE_MESSAGE });
-  }
-
-  return async function recordAction({ write, message, undo }) {
-    if (isPendingRef.current || !acceptTap()) {
-      return false;
-    }
-    isPendingRef.current = true;
-    try {
-      const result = await write();
-      triggerHaptic('success');
-      if (message) {
-        showSnackbar({
-          message,
-          onUndo: undo && (() => undo(result).catch(reportFailure)),
-        });
+  return useCallback(
+    async ({ write, message, undo }) => {
+      function reportFailure() {
+        triggerHaptic('warning');
+        showSnackbar({ message: SAVE_FAILURE_MESSAGE });
       }
-      return true;
-    } catch {
-      reportFailure();
-      return false;
-    } finally {
-      isPendingRef.current = false;
-    }
-  };
+
+      if (isPendingRef.current || !acceptTap()) {
+        return false;
+      }
+      isPendingRef.current = true;
+      try {
+        const result = await write();
+        triggerHaptic('success');
+        if (message) {
+          showSnackbar({
+            message,
+            onUndo: undo && (() => undo(result).catch(reportFailure)),
+          });
+        }
+        return true;
+      } catch {
+        reportFailure();
+        return false;
+      } finally {
+        isPendingRef.current = false;
+      }
+    },
+    [acceptTap, showSnackbar, triggerHaptic],
+  );
 }

@@ -1,19 +1,19 @@
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { useServices } from '../context/ServicesContext';
 
 // A hand with a tremor often taps twice within this interval.
-const REPEAT_TAP_INTERVAL_MS = 500;
+export const REPEAT_TAP_INTERVAL_MS = 500;
 
 /** Returns `acceptTap()`, which is false for a tap that closely follows an accepted one. */
-export function useRepeatTapGuard(intervalMs = REPEAT_TAP_INTERVAL_MS) {
+export function useRepeatTapGuard() {
   const { clock } = useServices();
   const acceptedAtRef = useRef(-Infinity);
-  return function acceptTap() {
+  return useCallback(() => {
     const now = clock.getNow();
-    if (Math.abs(now - acceptedAtRef.current) < intervalMs) {
+    if (Math.abs(now - acceptedAtRef.current) < REPEAT_TAP_INTERVAL_MS) {
       return false;
     }
     acceptedAtRef.current = now;
     return true;
-  };
+  }, [clock]);
 }

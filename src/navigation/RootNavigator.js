@@ -4,8 +4,9 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSnackbar } from '../context/SnackbarContext';
 import { useAppTheme } from '../context/ThemeContext';
 import { RecoveryScreen } from '../screens/RecoveryScreen';
 import {
@@ -46,6 +47,8 @@ export function RootNavigator({
 }) {
   const { colors, dark, isReducedMotion } = useAppTheme();
   const navigationRef = useNavigationContainerRef();
+  const showSnackbar = useSnackbar();
+  const stackDepthRef = useRef(1);
   const [isReady, setIsReady] = useState(false);
   const navigationTheme = useMemo(
     () => ({
@@ -66,6 +69,19 @@ export function RootNavigator({
     }
   }, [isReady, mode, navigationRef, onRouteOpened, requestedRoute]);
 
+  function handleReady() {
+    stackDepthRef.current = navigationRef.getRootState().routes.length;
+    setIsReady(true);
+  }
+
+  // A message about one screen must not cover the controls of the next, such as a call button.
+  function handleStateChange({ routes }) {
+    if (routes.length > stackDepthRef.current) {
+      showSnackbar(null);
+    }
+    stackDepthRef.current = routes.length;
+  }
+
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -75,7 +91,8 @@ export function RootNavigator({
           ? createInitialState(requestedRoute)
           : undefined
       }
-      onReady={() => setIsReady(true)}
+      onReady={handleReady}
+      onStateChange={handleStateChange}
     >
       <Stack.Navigator
         screenOptions={{

@@ -9,7 +9,7 @@ import {
   getUse,
   upsertUse,
 } from '../database/medicationUseRepository';
-import { isDoseRecorded } from '../domain/doseStatus';
+import { createDoseRecord, isDoseAffected } from '../domain/doseRecord';
 import { getEntryTime } from '../domain/entryTime';
 import { replaceIntake, updateSupplyReminder } from '../domain/supply';
 import { syncDoseEvents } from './syncDoseEvents';
@@ -47,23 +47,17 @@ async function writeDoseStatus(transaction, dose, { status, actedAt, now }) {
   });
 }
 
-/**
- * Sets `status` on each dose; 'due' removes a record. `actedAt` defaults to now. A dose that is
- * already recorded changes only when `isCorrection`, which makes a repeated request harmless.
- */
-export function recordDoses(
-  { database, clock },
-  { doseIds, status, actedAt = clock.getNow(), isCorrection = false },
-) {
+/** domain/doseRecord describes `request`. */
+export function recordDoses({ database, clock }, request) {
+  const now = clock.getNow();
   return database.runTransaction(async transaction => {
     await syncDoseEvents({ database: transaction, clock });
-    for (const doseId of doseIds) {
+    for (const doseId of request.doseIds) {
       const dose = await getDose(transaction, doseId);
-      if (dose && (isCorrection || !isDoseRecorded(dose))) {
+      if (dose && isDoseAffected(dose, request)) {
         await writeDoseStatus(transaction, dose, {
-          status,
-          actedAt: status === 'due' ? null : actedAt,
-          now: clock.getNow(),
+          ...createDoseRecord(request, now),
+          now,
         });
       }
     }

@@ -20,8 +20,8 @@ export function createStore(services) {
         externalApi.middleware,
         createReminderListener(),
       ),
-    // The default waits for an animation frame before each render.
+    // Results that arrive together cause one render, without the default's wait for a frame.
     enhancers: getDefaultEnhancers =>
-      getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
+      getDefaultEnhancers({ autoBatch: { type: 'timer', timeout: 0 } }),
   });
 }

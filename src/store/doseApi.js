@@ -3,10 +3,35 @@ import {
   getTimeZoneState,
   markTimeZoneChangeSeen,
 } from '../database/timeZoneRepository';
+import { createDoseRecord, isDoseAffected } from '../domain/doseRecord';
 import { recordDoses } from '../services/intakes';
 import { listDoses, listDosesByIds } from '../services/listDoses';
 import { syncDoseEvents } from '../services/syncDoseEvents';
 import { baseApi } from './baseApi';
+
+/** Shows a record in every cached dose list at once, and takes it back if the write fails. */
+async function showRecordOptimistically(
+  request,
+  { dispatch, getState, extra: { clock }, queryFulfilled },
+) {
+  const record = createDoseRecord(request, clock.getNow());
+  const applyRecord = doses =>
+    doses
+      .filter(dose => isDoseAffected(dose, request))
+      .forEach(dose => Object.assign(dose, record));
+  const patches = baseApi.util
+    .selectCachedArgsForQuery(getState(), 'listDoses')
+    .map(range =>
+      dispatch(
+        baseApi.util.updateQueryData(
+          'listDoses',
+          range,
+          doses => doses && applyRecord(doses),
+        ),
+      ),
+    );
+  await queryFulfilled.catch(() => patches.forEach(patch => patch.undo()));
+}
 
 export const {
   useListDosesQuery,
@@ -39,6 +64,7 @@ export const {
     }),
     recordDoses: build.mutation({
       query: request => services => recordDoses(services, request),
+      onQueryStarted: showRecordOptimistically,
       invalidatesTags: ['Dose', 'Medication'],
     }),
     // This runs on resume, when a notification button or a system setting may have changed data.

@@ -16,5 +16,5 @@ const SENTENCE_END_PATTERN = /[.?!]"?$/;
 export function formatSpokenLines(lines) {
   return lines
     .map(line => (SENTENCE_END_PATTERN.test(line) ? line : `${line}.`))
-    .join(' ');
+    .join('\n');
 }

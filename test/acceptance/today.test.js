@@ -78,6 +78,29 @@ describe('doses', () => {
     });
   });
 
+  test('the second tap of a double tap does not hit Undo in the message', async () => {
+    const services = await renderTodayAt('2027-03-01T08:05');
+    await pressWithoutPause('Taken');
+    await runAndSettle(() => fireEvent.press(screen.getByLabelText('Undo')));
+    expect(await countDoseStatuses(services, '2027-03-01')).toEqual({
+      taken: 1,
+    });
+  });
+
+  test('the message closes when another screen opens', async () => {
+    await renderTodayAt('2027-03-01T08:05');
+    await pressButton('Taken');
+    await pressButton('Get help');
+    expect(screen.queryByText('Prednisone taken.')).toBeNull();
+  });
+
+  test('a failed write leaves the dose due', async () => {
+    const { databaseFile } = await renderTodayAt('2027-03-01T08:05');
+    databaseFile.setIsDiskFull(true);
+    await pressButton('Taken');
+    expect(screen.getByText('Due now')).toBeOnTheScreen();
+  });
+
   test('a failed write says that nothing was saved', async () => {
     const { databaseFile } = await renderTodayAt('2027-03-01T08:05');
     databaseFile.setIsDiskFull(true);
@@ -165,7 +188,7 @@ describe('rescue medication', () => {
   test('a repeated tap logs one use', async () => {
     await renderTodayAt('2027-03-01T08:05', RESCUE_INHALER);
     await pressButton('Log a use');
-    await pressButton('Log a use');
+    await pressButton('Logged');
     expect(screen.getByText('1 use today')).toBeOnTheScreen();
   });
 

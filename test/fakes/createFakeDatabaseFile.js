@@ -5,7 +5,7 @@ function createConnection(sqlite, { onStatement, onCommit }) {
   let isInTransaction = false;
 
   async function getAllAsync(sql, parameters) {
-    onStatement(sql, parameters);
+    await onStatement(sql, parameters);
     const rows = [];
     sqlite.each(sql, parameters, row => rows.push(row));
     return rows;
@@ -16,11 +16,11 @@ function createConnection(sqlite, { onStatement, onCommit }) {
     getFirstAsync: async (sql, parameters) =>
       (await getAllAsync(sql, parameters))[0] ?? null,
     async execAsync(sql) {
-      onStatement(sql, []);
+      await onStatement(sql, []);
       sqlite.exec(sql);
     },
     async runAsync(sql, parameters) {
-      onStatement(sql, parameters);
+      await onStatement(sql, parameters);
       sqlite.run(sql, parameters);
       const changes = sqlite.getRowsModified();
       if (!isInTransaction) {
@@ -46,8 +46,14 @@ function createConnection(sqlite, { onStatement, onCommit }) {
   };
 }
 
-/** A database file on real SQLite, in memory. `saveBytes` receives the file after each commit. */
-export function createFakeDatabaseFile(SQL, { initialBytes, saveBytes } = {}) {
+/**
+ * A database file on real SQLite, in memory. `saveBytes` receives the file after each commit. With
+ * `yieldToEventLoop`, each statement completes in a later task, as it does on expo-sqlite's thread.
+ */
+export function createFakeDatabaseFile(
+  SQL,
+  { initialBytes, saveBytes, yieldToEventLoop } = {},
+) {
   let sqlite = new SQL.Database(initialBytes);
   let statementListener = null;
 
@@ -69,7 +75,10 @@ export function createFakeDatabaseFile(SQL, { initialBytes, saveBytes } = {}) {
   return {
     openConnection: async () =>
       createConnection(sqlite, {
-        onStatement: (sql, parameters) => statementListener?.(sql, parameters),
+        async onStatement(sql, parameters) {
+          await yieldToEventLoop?.();
+          statementListener?.(sql, parameters);
+        },
         onCommit: saveFile,
       }),
     async deleteFile() {

@@ -1,16 +1,8 @@
 import { Children } from 'react';
-import { Text } from 'react-native-paper';
+// eslint-disable-next-line no-restricted-imports -- This is the one wrapper of Text.
+import { Text } from 'react-native';
 import { fitLongestWord } from '../../config/typography';
 import { useAppTheme } from '../../context/ThemeContext';
-
-const COLOR_ROLES = {
-  display: 'heading',
-  title: 'heading',
-  heading: 'heading',
-  subheading: 'heading',
-  secondary: 'secondaryText',
-  axis: 'secondaryText',
-};
 
 function getPlainText(children) {
   return Children.toArray(children)
@@ -28,14 +20,14 @@ export function AppText({
   children,
   ...textProps
 }) {
-  const { colors, fonts, isLargeText, windowWidth } = useAppTheme();
+  const { fonts, textStyles, isLargeText, windowWidth } = useAppTheme();
   return (
     <Text
-      variant={variant}
       allowFontScaling={false}
       role={isHeading ? 'heading' : undefined}
       style={[
-        { color: color ?? colors[COLOR_ROLES[variant] ?? 'text'] },
+        textStyles[variant],
+        color && { color },
         align && { textAlign: align },
         isLargeText &&
           fitLongestWord(fonts[variant], getPlainText(children), windowWidth),

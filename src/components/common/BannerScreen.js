@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../../config/layout';
 import { useAppTheme } from '../../context/ThemeContext';
 import { ContentColumn } from './ContentColumn';
+import { Deferred } from './Deferred';
 import { FocusedStatusBar } from './FocusedStatusBar';
 
 /** The frame of a screen that starts with a picture `banner`; `children` scroll on a sheet below it. */
@@ -43,7 +44,9 @@ export function BannerScreen({ banner, children }) {
             { paddingBottom: SPACING.xl + insets.bottom },
           ]}
         >
-          <ContentColumn>{children}</ContentColumn>
+          <ContentColumn>
+            <Deferred>{children}</Deferred>
+          </ContentColumn>
         </View>
       </ScrollView>
       {isScrolled && (

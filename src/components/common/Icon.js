@@ -1,9 +1,10 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
+import { memo } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { useAppTheme } from '../../context/ThemeContext';
 
 /** A decorative Material Design icon, or 'inhaler', which that set lacks. */
-export function Icon({ name, size = 24, color }) {
+export const Icon = memo(function IconView({ name, size = 24, color }) {
   const { colors } = useAppTheme();
   const iconColor = color ?? colors.secondaryText;
   if (name === 'inhaler') {
@@ -29,4 +30,4 @@ export function Icon({ name, size = 24, color }) {
       aria-hidden
     />
   );
-}
+});

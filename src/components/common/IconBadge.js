@@ -1,9 +1,14 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../../context/ThemeContext';
 import { Icon } from './Icon';
 
 /** An icon on a rounded square in one of the theme's tones. */
-export function IconBadge({ icon, tone = 'green', size = 48 }) {
+export const IconBadge = memo(function IconBadgeView({
+  icon,
+  tone = 'green',
+  size = 48,
+}) {
   const { content, container } = useAppTheme().tones[tone];
   return (
     <View
@@ -20,7 +25,7 @@ export function IconBadge({ icon, tone = 'green', size = 48 }) {
       <Icon name={icon} size={Math.round(size * 0.58)} color={content} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: { alignItems: 'center', justifyContent: 'center' },

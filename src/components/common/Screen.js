@@ -9,6 +9,7 @@ import { SPACING } from '../../config/layout';
 import { useAppTheme } from '../../context/ThemeContext';
 import { AppText } from './AppText';
 import { ContentColumn } from './ContentColumn';
+import { Deferred } from './Deferred';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -61,8 +62,10 @@ export function Screen({
                 {title}
               </AppText>
             )}
-            {children}
-            {isFooterScrolling && footer}
+            <Deferred>
+              {children}
+              {isFooterScrolling && footer}
+            </Deferred>
           </ContentColumn>
         </ScrollView>
         {!isFooterScrolling && footer && (

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_TARGET, SPACING } from '../../config/layout';
 import { AppText } from './AppText';
@@ -14,7 +15,7 @@ const EXIT_BUTTONS = {
  * `exitKind` is 'back', 'close' or 'none', and `onExit` defaults to going back. The right side
  * holds `action`, or a Listen button that reads `listenText`.
  */
-export function ScreenHeader({
+export const ScreenHeader = memo(function ScreenHeaderView({
   title,
   exitKind = 'back',
   onExit,
@@ -48,7 +49,7 @@ export function ScreenHeader({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

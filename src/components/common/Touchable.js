@@ -1,22 +1,22 @@
-import { TouchableRipple } from 'react-native-paper';
+import { Pressable, StyleSheet } from 'react-native';
 
-/** A pressable container whose press feedback is clipped to its rounded corners. */
+/** A pressable container that dims while it is pressed. */
 export function Touchable({
   role = 'button',
   label,
   isDisabled = false,
-  children,
+  style,
   ...pressableProps
 }) {
   return (
-    <TouchableRipple
-      borderless
+    <Pressable
       role={role}
       aria-label={label}
       disabled={isDisabled}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
       {...pressableProps}
-    >
-      <>{children}</>
-    </TouchableRipple>
+    />
   );
 }
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });

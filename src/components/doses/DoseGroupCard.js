@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { SPACING } from '../../config/layout';
 import { getLocalDate } from '../../domain/dates';
 import { getDoseStatus, isDoseOpen } from '../../domain/doseStatus';
@@ -45,13 +46,7 @@ function GroupHeader({ doses, timeText, now, isExpanded, onToggle }) {
 }
 
 /** The doses of one time. Several doses collapse under a header unless the group `isProminent`. */
-export function DoseGroupCard({
-  doses,
-  medications,
-  isProminent,
-  now,
-  actions,
-}) {
+function DoseGroupCardView({ doses, medications, isProminent, now, actions }) {
   const formatTime = useTimeFormatter();
   const [expansionChoice, setExpansionChoice] = useState(null);
   const [{ localDate, localTime }] = doses;
@@ -119,6 +114,18 @@ export function DoseGroupCard({
     </ListCard>
   );
 }
+
+// A refetch keeps the identity of each unchanged dose, but grouping makes a new array.
+function arePropsEqual(
+  { doses: previousDoses, ...previousProps },
+  { doses, ...props },
+) {
+  return (
+    shallowEqual(previousDoses, doses) && shallowEqual(previousProps, props)
+  );
+}
+
+export const DoseGroupCard = memo(DoseGroupCardView, arePropsEqual);
 
 const styles = StyleSheet.create({
   groupButton: { marginHorizontal: SPACING.lg, marginBottom: SPACING.lg },

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/layout';
 import { useServices } from '../../context/ServicesContext';
@@ -17,7 +18,7 @@ import { DoseStatusLabel } from './DoseStatusLabel';
 import { LastTakenText } from './LastTakenText';
 
 /** One dose and its buttons. When it `isAlone` at its time, it also shows `timeText`. */
-export function DoseItem({
+export const DoseItem = memo(function DoseItemView({
   dose,
   medication,
   timeText,
@@ -96,7 +97,7 @@ export function DoseItem({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   item: { gap: SPACING.md, padding: SPACING.lg },

@@ -43,6 +43,7 @@ export function FormScreen({
       return;
     }
     hasSaveStarted.current = true;
+    setOutcome({ status: 'saving' });
     try {
       setOutcome({ status: 'saved', result: await onSave(values) });
       triggerHaptic('success');
@@ -71,7 +72,7 @@ export function FormScreen({
         <Notice tone="red" message={SAVE_FAILURE_MESSAGE} isAlert />
       )}
       <SaveButton
-        label={saveLabel}
+        label={outcome.status === 'saving' ? 'Saving…' : saveLabel}
         schema={form.schema}
         onPress={() => form.handleSubmit(saveValues)()}
       />

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { useRecordAction } from '../../hooks/useRecordAction';
 import {
   useLogUseMutation,
@@ -5,27 +6,39 @@ import {
 } from '../../store/medicationUseApi';
 import { Button } from '../common/Button';
 
-// The button stays in place after a use, and nobody takes two uses within seconds.
-const REPEAT_INTERVAL_MS = 3000;
+// The button stays in place after a use, so it stays disabled long enough to prevent a second one.
+const CONFIRMATION_DURATION_MS = 3000;
 
 export function LogUseButton({ medication, variant = 'tonal' }) {
-  const recordAction = useRecordAction(REPEAT_INTERVAL_MS);
+  const recordAction = useRecordAction();
   const [logUse] = useLogUseMutation();
   const [removeUse] = useRemoveUseMutation();
+  const [isLogged, setIsLogged] = useState(false);
+  const label = isLogged ? 'Logged' : 'Log a use';
 
-  function handlePress() {
-    recordAction({
+  useEffect(() => {
+    const timeoutId = isLogged
+      ? setTimeout(() => setIsLogged(false), CONFIRMATION_DURATION_MS)
+      : undefined;
+    return () => clearTimeout(timeoutId);
+  }, [isLogged]);
+
+  async function handlePress() {
+    setIsLogged(true);
+    const isSaved = await recordAction({
       write: () => logUse(medication.id).unwrap(),
       message: `${medication.name} use logged.`,
       undo: use => removeUse(use.id).unwrap(),
     });
+    setIsLogged(isSaved);
   }
 
   return (
     <Button
-      label="Log a use"
-      accessibilityLabel={`Log a use, ${medication.name}`}
+      label={label}
+      accessibilityLabel={`${label}, ${medication.name}`}
       variant={variant}
+      isDisabled={isLogged}
       onPress={handlePress}
     />
   );
