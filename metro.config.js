@@ -2,9 +2,10 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// React Native's standard import transform. Expo's default makes a getter for every export.
+// React Native's standard options. Expo's default makes a getter for every export, and evaluates
+// every module at startup.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: false, inlineRequires: false },
+  transform: { experimentalImportSupport: false, inlineRequires: true },
 });
 
 // Without 'module', @hookform/resolvers adds CommonJS copies of react-hook-form and valibot.

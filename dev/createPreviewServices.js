@@ -16,13 +16,13 @@ const STORAGE_FAULTS = {
 };
 
 const { port1, port2 } = new MessageChannel();
+const pendingResolvers = [];
+port1.onmessage = () => pendingResolvers.shift()();
 
-// Unlike a timer, a message is not clamped to 4 ms. Statements run one at a time.
+// Unlike a timer, a message is not clamped to 4 ms.
 function yieldToEventLoop() {
-  return new Promise(resolve => {
-    port1.onmessage = resolve;
-    port2.postMessage(null);
-  });
+  port2.postMessage(null);
+  return new Promise(resolve => pendingResolvers.push(resolve));
 }
 
 async function createPersistentStorage(SQL) {

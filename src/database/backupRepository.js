@@ -1,8 +1,10 @@
-/** Reads and replaces every table. Table and column names come from the schema, never from a file. */
+/**
+ * Reads and replaces every table. Rows cross to and from SQLite as JSON text, which is several times
+ * faster than one value at a time. Table and column names come from the schema, never from a file.
+ */
 import { splitIntoChunks } from '../domain/collections';
-import { defineTable } from './defineTable';
 
-const PROGRESS_CHUNK_SIZE = 2000;
+const PROGRESS_CHUNK_SIZE = 10000;
 const REJECTED_ROW_PATTERN =
   /constraint failed|cannot store|datatype mismatch|malformed JSON/i;
 
@@ -13,26 +15,37 @@ export class InvalidTablesError extends Error {
 /** Lists `{ tableName, columns }` in creation order, so a table follows the tables it refers to. */
 async function listTableSchemas(transaction) {
   const rows = await transaction.getAllRows(
-    `SELECT name AS tableName,
-       (SELECT json_group_array(info.name) FROM pragma_table_info(entry.name) AS info) AS columnsJson
+    `SELECT name AS tableName, sql,
+       (SELECT json_group_array(json_array(info.name, info.type))
+        FROM pragma_table_info(entry.name) AS info) AS columnsJson
      FROM sqlite_schema AS entry WHERE type = 'table' ORDER BY rowid`,
   );
-  return rows.map(({ tableName, columnsJson }) => ({
-    tableName,
-    columns: JSON.parse(columnsJson),
-  }));
+  return rows.map(({ columnsJson, ...table }) => {
+    const columnTypes = JSON.parse(columnsJson);
+    return {
+      ...table,
+      columnTypes,
+      columns: columnTypes.map(([column]) => column),
+    };
+  });
+}
+
+// json_array rounds a REAL to 15 digits. quote keeps all of them, and writes NULL in capitals.
+function getJsonExpression([column, type]) {
+  return type === 'REAL' ? `json(lower(quote(${column})))` : column;
 }
 
 /** Returns `{ [tableName]: { columns, rows } }`, where a row is an array of stored values. */
 export function readAllTables(database) {
   return database.runTransaction(async transaction => {
     const tables = {};
-    for (const { tableName, columns } of await listTableSchemas(transaction)) {
-      const rows = await transaction.getAllRows(`SELECT * FROM ${tableName}`);
-      tables[tableName] = {
-        columns,
-        rows: rows.map(row => columns.map(column => row[column])),
-      };
+    for (const { tableName, columns, columnTypes } of await listTableSchemas(
+      transaction,
+    )) {
+      const { rowsJson } = await transaction.getFirstRow(
+        `SELECT json_group_array(json_array(${columnTypes.map(getJsonExpression)})) AS rowsJson FROM ${tableName}`,
+      );
+      tables[tableName] = { columns, rows: JSON.parse(rowsJson) };
     }
     return tables;
   });
@@ -46,17 +59,24 @@ function assertSameNames(subject, names, expectedNames) {
   }
 }
 
-function createRecord(columns, row) {
-  const record = {};
-  columns.forEach((column, index) => {
-    record[column] = row[index];
-  });
-  return record;
+function insertRows(transaction, { tableName, columns }, fileColumns, rows) {
+  return transaction.runStatement(
+    `WITH source AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?))
+     INSERT INTO ${tableName}
+     SELECT ${columns.map(column => `cells ->> '$[${fileColumns.indexOf(column)}]'`)} FROM source`,
+    [JSON.stringify(rows)],
+  );
 }
 
-/** Call inside a transaction. `onProgress` receives the inserted fraction of all rows. */
+/**
+ * Call inside a transaction. Creating the tables again and indexing them last is much faster than
+ * deleting rows. `onProgress` receives the inserted fraction of all rows.
+ */
 export async function replaceAllTables(transaction, tables, onProgress) {
   const schemas = await listTableSchemas(transaction);
+  const indexes = await transaction.getAllRows(
+    "SELECT sql FROM sqlite_schema WHERE type = 'index' AND sql IS NOT NULL",
+  );
   assertSameNames(
     'tables',
     Object.keys(tables),
@@ -68,7 +88,7 @@ export async function replaceAllTables(transaction, tables, onProgress) {
       tables[tableName].columns,
       columns,
     );
-    await transaction.runStatement(`DELETE FROM ${tableName}`);
+    await transaction.runStatement(`DROP TABLE ${tableName}`);
   }
 
   const totalRowCount = Object.values(tables).reduce(
@@ -76,16 +96,17 @@ export async function replaceAllTables(transaction, tables, onProgress) {
     0,
   );
   let insertedRowCount = 0;
-  for (const { tableName } of schemas) {
-    const { columns, rows } = tables[tableName];
+  for (const schema of schemas) {
+    const { columns, rows } = tables[schema.tableName];
+    await transaction.runStatement(schema.sql);
     for (const chunk of splitIntoChunks(rows, PROGRESS_CHUNK_SIZE)) {
-      await defineTable(tableName).insertRecords(
-        transaction,
-        chunk.map(row => createRecord(columns, row)),
-      );
+      await insertRows(transaction, schema, columns, chunk);
       insertedRowCount += chunk.length;
       onProgress?.(insertedRowCount / totalRowCount);
     }
+  }
+  for (const { sql } of indexes) {
+    await transaction.runStatement(sql);
   }
 }
 

@@ -20,8 +20,8 @@ export function createStore(services) {
         externalApi.middleware,
         createReminderListener(),
       ),
-    // Results that arrive together cause one render, without the default's wait for a frame.
+    // The default waits for an animation frame, which delays the response to a tap.
     enhancers: getDefaultEnhancers =>
-      getDefaultEnhancers({ autoBatch: { type: 'timer', timeout: 0 } }),
+      getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 }

@@ -33,6 +33,11 @@ for (const state of SCREEN_STATES) {
   }) => {
     const errors = collectErrors(page);
     await openState(page, state);
+    if (!state.name.includes('loading')) {
+      await expect(
+        page.getByRole('progressbar', { name: 'Loading' }),
+      ).toHaveCount(0);
+    }
     expect.soft(await listAxeViolations(page)).toEqual([]);
     for (const variant of LAYOUT_VARIANTS) {
       await applyVariant(page, variant);

@@ -44,7 +44,7 @@ export function Screen({
         },
       ]}
     >
-      {background}
+      <Deferred>{background}</Deferred>
       <FocusedStatusBar />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <ContentColumn>
@@ -69,7 +69,9 @@ export function Screen({
           </ContentColumn>
         </ScrollView>
         {!isFooterScrolling && footer && (
-          <ContentColumn style={styles.footer}>{footer}</ContentColumn>
+          <ContentColumn style={styles.footer}>
+            <Deferred>{footer}</Deferred>
+          </ContentColumn>
         )}
       </KeyboardAvoidingView>
     </View>

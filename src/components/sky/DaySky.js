@@ -3,7 +3,6 @@ import { Image, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 import { useAppTheme } from '../../context/ThemeContext';
-import { useIsMotionEnabled } from '../../hooks/useIsMotionEnabled';
 import { useLoopProgress } from '../../hooks/useLoopProgress';
 
 const CLOUD_ASPECT_RATIO = 600 / 280;
@@ -31,7 +30,6 @@ function Cloud({ source, width, top, opacity, durationMs, initialProgress }) {
   const progress = useLoopProgress({
     durationMs,
     initialProgress,
-    isRunning: useIsMotionEnabled(),
   });
   const driftStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: progress.get() * (windowWidth + width) - width }],

@@ -4,7 +4,6 @@ import Animated, {
   useAnimatedStyle,
 } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { useIsMotionEnabled } from '../../hooks/useIsMotionEnabled';
 import { useLoopProgress } from '../../hooks/useLoopProgress';
 
 const STAR_COLOR = '#FFF8DC';
@@ -52,7 +51,6 @@ const STAR_LAYERS = [
 function StarLayer({ durationMs, stars }) {
   const progress = useLoopProgress({
     durationMs,
-    isRunning: useIsMotionEnabled(),
   });
   const twinkleStyle = useAnimatedStyle(() => ({
     opacity: interpolate(progress.get(), [0, 0.5, 1], [0.95, 0.3, 0.95]),
@@ -82,7 +80,6 @@ function ShootingStar() {
   const progress = useLoopProgress({
     durationMs: 17000,
     initialProgress: 0.75,
-    isRunning: useIsMotionEnabled(),
   });
   const flightStyle = useAnimatedStyle(() => {
     const flightProgress = interpolate(

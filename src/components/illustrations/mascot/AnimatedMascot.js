@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
-import { useIsMotionEnabled } from '../../../hooks/useIsMotionEnabled';
 import { useLoopProgress } from '../../../hooks/useLoopProgress';
 import { ClosedEyes, Eyelids } from './faceParts';
 import { hasOpenEyes, Mascot, MASCOT_VIEW_BOX } from './Mascot';
@@ -14,7 +13,6 @@ const BLINK_START_PROGRESS = 0.97;
 export function AnimatedMascot({ pose = 'idle', size }) {
   const progress = useLoopProgress({
     durationMs: BREATH_DURATION_MS,
-    isRunning: useIsMotionEnabled(),
   });
   const breathStyle = useAnimatedStyle(() => ({
     transform: [
