@@ -9,6 +9,7 @@ module.exports = defineConfig({
   testDir: 'test/browser',
   testMatch: '*.spec.js',
   fullyParallel: true,
+  retries: process.env.CI ? 1 : 0,
   reporter: 'dot',
   // The first tests wait for Metro to build the bundle.
   timeout: 600000,

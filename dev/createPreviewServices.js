@@ -9,6 +9,8 @@ import { seedScenario } from './sampleData';
 
 const STORAGE_FAULTS = {
   full: ({ databaseFile }) => databaseFile.setIsDiskFull(true),
+  stalled: ({ databaseFile }) =>
+    databaseFile.setStatementListener(() => new Promise(() => {})),
   unreadable: ({ databaseFile }) =>
     databaseFile.setStatementListener(() => {
       throw new Error('unable to open database file');

@@ -66,20 +66,32 @@ export function getTextDensity(typography, windowWidth) {
   };
 }
 
+function estimateLongestWordEm({ fontFamily }, text) {
+  return (
+    Math.max(...text.split(/[\s-]/).map(word => word.length)) *
+    CHARACTER_WIDTH_EM[fontFamily]
+  );
+}
+
+/** Returns true when every word of `text` fits in a card beside `reservedWidth`. */
+export function checkWordsFit(textStyle, text, windowWidth, reservedWidth) {
+  const lineWidth =
+    Math.min(windowWidth, MAX_CONTENT_WIDTH) - CARD_INSET - reservedWidth;
+  return (
+    estimateLongestWordEm(textStyle, text) * textStyle.fontSize <= lineWidth
+  );
+}
+
 /** Reduces `textStyle` until the longest word of `text` fits on one line inside a control. */
 export function fitLongestWord(textStyle, text, windowWidth) {
-  const longestWordLength = Math.max(
-    ...text.split(/[\s-]/).map(word => word.length),
-  );
   const lineWidth = Math.min(windowWidth, MAX_CONTENT_WIDTH) - CONTROL_INSET;
-  const fittingSize =
-    lineWidth / (longestWordLength * CHARACTER_WIDTH_EM[textStyle.fontFamily]);
+  const fittingSize = lineWidth / estimateLongestWordEm(textStyle, text);
   const maxSize = Math.max(fittingSize, TEXT_STYLES.body.size);
   return resizeTextStyle(textStyle, Math.min(textStyle.fontSize, maxSize));
 }
 
 /** Returns `textStyle` at `fontSize`, with a proportional line height. */
-export function resizeTextStyle(textStyle, fontSize) {
+function resizeTextStyle(textStyle, fontSize) {
   return {
     ...textStyle,
     fontSize: Math.round(fontSize),

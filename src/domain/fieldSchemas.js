@@ -2,7 +2,7 @@
 import * as v from 'valibot';
 
 export const MAX_NAME_LENGTH = 80;
-export const MAX_NOTE_LENGTH = 2000;
+const MAX_NOTE_LENGTH = 2000;
 
 // At most two decimals, so a thousands separator ("1,000") is never read as a decimal mark.
 const DECIMAL_PATTERN = /^(\d+[.,]?|\d*[.,]\d{1,2})$/;

@@ -5,7 +5,7 @@ import { listDoseTimes } from './doseSchedule';
 import { createNumberSchema } from './fieldSchemas';
 import { isMedicationCurrent } from './medications';
 
-export const SUPPLY_UNITS = ['puff', 'tablet', 'vial', 'capsule', 'dose'];
+const SUPPLY_UNITS = ['puff', 'tablet', 'vial', 'capsule', 'dose'];
 export const LOW_SUPPLY_DAY_COUNT = 7;
 export const SUPPLY_REMINDER_TIME = '10:00';
 const MAX_SUPPLY_COUNT = 9999;

@@ -6,6 +6,8 @@ export function useValidatedForm(schema, defaultValues) {
   const form = useForm({
     defaultValues,
     mode: 'all',
+    // Without this, an error in one field hides the rules that span several fields.
+    criteriaMode: 'all',
     resolver: valibotResolver(schema),
   });
   return { ...form, schema };

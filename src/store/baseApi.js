@@ -1,7 +1,7 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
 import { runOperation } from './runOperation';
 
-export const TAG_TYPES = [
+const TAG_TYPES = [
   'ActionPlan',
   'AirReading',
   'Appointment',

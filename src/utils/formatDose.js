@@ -3,7 +3,7 @@ import { getDoseStatus } from '../domain/doseStatus';
 import { formatShortDate } from './formatDate';
 import { formatTime } from './formatTime';
 
-export const DOSE_STATUS_LABELS = {
+const DOSE_STATUS_LABELS = {
   upcoming: 'Later',
   due: 'Due now',
   missed: 'Missed (not recorded)',

@@ -75,8 +75,9 @@ describe('form', () => {
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
   });
 
-  test('a duplicate time shows its error', async () => {
+  test('a duplicate time shows its error while another field is invalid', async () => {
     await fillTabletForm();
+    await enterText('Name', '');
     await pressButton('Add another time');
     await pickValue('Time 2', '09:02');
     expect(screen.getByText(/^Two times are the same/)).toBeOnTheScreen();

@@ -60,7 +60,7 @@ test('a new user completes the first day, which survives a restart', async ({
     await clickButton(page, /^Action Plan/);
     await clickButton(page, /my plan$/);
     await page
-      .getByRole('textbox', { name: /^Red zone steps/i })
+      .getByRole('textbox', { name: 'My red zone steps' })
       .fill('Sit up and lean forward.');
     await clickButton(page, 'Save');
     await clickButton(page, 'Back');

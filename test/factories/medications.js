@@ -2,7 +2,7 @@ import { ALL_WEEKDAYS } from '../../src/domain/medications';
 import { addMedication } from '../../src/services/medications';
 
 /** The form's output for a daily 08:00 tablet, with `overrides`. */
-export function buildMedicationFields(overrides) {
+function buildMedicationFields(overrides) {
   return {
     name: 'Prednisone',
     type: 'tablet',
@@ -81,7 +81,7 @@ export const FULL_REGIMEN = [
   { name: 'Lisinopril', doseText: '10 mg' },
   { name: 'Roflumilast', doseText: '500 mcg' },
   { name: 'Vitamin D', doseText: '1 tablet' },
-  { name: 'Metformin', doseText: '500 mg', times: ['18:00'] },
+  { name: 'Methylprednisolone', doseText: '4 mg', times: ['18:00'] },
   { name: 'Atorvastatin', doseText: '20 mg', times: ['22:30'] },
   { name: 'Montelukast', doseText: '10 mg', times: ['22:30'] },
   RESCUE_INHALER,

@@ -77,7 +77,7 @@ export function createFakeDatabaseFile(
       createConnection(sqlite, {
         async onStatement(sql, parameters) {
           await yieldToEventLoop?.();
-          statementListener?.(sql, parameters);
+          await statementListener?.(sql, parameters);
         },
         onCommit: saveFile,
       }),

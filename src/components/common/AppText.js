@@ -29,7 +29,7 @@ export function AppText({
         textStyles[variant],
         color && { color },
         align && { textAlign: align },
-        isLargeText &&
+        (isLargeText || isHeading) &&
           fitLongestWord(fonts[variant], getPlainText(children), windowWidth),
         style,
       ]}

@@ -1,15 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { MIN_CONTROL_HEIGHT, RADIUS, SPACING } from '../../config/layout';
+import { checkWordsFit } from '../../config/typography';
 import { useAppTheme } from '../../context/ThemeContext';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Touchable } from './Touchable';
 
+const LEADING_WIDTH = 60;
+
 /**
  * A row of a ListCard: an icon badge (or `leading`), a title, a subtitle, `children` below them,
- * and `trailing`, which defaults to a chevron when the row is pressable. At large text sizes the
- * text moves below the leading and trailing elements.
+ * and `trailing`, which defaults to a chevron when the row is pressable. At large text sizes, or
+ * when a word of the title does not fit beside `trailingWidthEm`, the text moves below both.
  */
 export function ListRow({
   icon,
@@ -18,12 +21,13 @@ export function ListRow({
   title,
   subtitle,
   trailing,
+  trailingWidthEm = 2,
   onPress,
   style,
   children,
   ...containerProps
 }) {
-  const { isLargeText } = useAppTheme();
+  const { fonts, isLargeText, windowWidth } = useAppTheme();
   const Container = onPress ? Touchable : View;
   const leadingElement = icon ? <IconBadge icon={icon} tone={tone} /> : leading;
   const trailingElement =
@@ -36,7 +40,13 @@ export function ListRow({
     </View>
   );
 
-  if (!isLargeText) {
+  const reservedWidth =
+    (leadingElement ? LEADING_WIDTH : 0) +
+    trailingWidthEm * fonts.body.fontSize;
+  if (
+    !isLargeText &&
+    checkWordsFit(fonts.bodyStrong, String(title), windowWidth, reservedWidth)
+  ) {
     return (
       <Container
         onPress={onPress}

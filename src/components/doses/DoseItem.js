@@ -61,6 +61,7 @@ export const DoseItem = memo(function DoseItemView({
             )
           )
         }
+        trailingWidthEm={isRecorded || isAlone ? 5 : 0}
         style={styles.summary}
       >
         {status !== 'upcoming' && (isAlone || status !== 'due') && (

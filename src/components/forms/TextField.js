@@ -57,6 +57,7 @@ export function TextField({
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           multiline={multiline}
+          scrollEnabled={false}
           allowFontScaling={false}
           autoComplete="off"
           keyboardAppearance={dark ? 'dark' : 'light'}

@@ -3,7 +3,6 @@ import Markdown, { MarkdownIt } from 'react-native-markdown-display';
 import { SPACING } from '../../config/layout';
 import { AppText } from '../common/AppText';
 import { BulletList } from '../common/BulletList';
-import { NumberedList } from '../common/NumberedList';
 
 const MARKDOWN_PARSER = MarkdownIt();
 
@@ -30,7 +29,7 @@ const MARKDOWN_RULES = {
     <BulletList key={node.key} items={children} />
   ),
   ordered_list: (node, children) => (
-    <NumberedList key={node.key} items={children} />
+    <BulletList isNumbered key={node.key} items={children} />
   ),
   strong: (node, children) => (
     <AppText key={node.key} variant="bodyStrong">

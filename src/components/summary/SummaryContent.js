@@ -1,7 +1,7 @@
 import { useDeferredValue } from 'react';
 import { formatQuestion } from '../../utils/summary/formatOverview';
+import { BulletList } from '../common/BulletList';
 import { Card } from '../common/Card';
-import { NumberedList } from '../common/NumberedList';
 import { SummaryDetails } from './SummaryDetails';
 import { SummaryFacts } from './SummaryFacts';
 import { SummaryHeader } from './SummaryHeader';
@@ -19,7 +19,10 @@ export function SummaryContent({ summary }) {
         isEmpty={summary.questions.length === 0}
       >
         <Card>
-          <NumberedList items={summary.questions.map(formatQuestion)} />
+          <BulletList
+            isNumbered
+            items={summary.questions.map(formatQuestion)}
+          />
         </Card>
       </SummarySection>
       <SummaryFacts summary={summary} />

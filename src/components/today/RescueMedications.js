@@ -37,6 +37,7 @@ function RescueMedicationCard({ medication, today }) {
         title={medication.name}
         subtitle={todayUses && `${formatCount(useCount, 'use')} today`}
         trailing={!isCompact && button}
+        trailingWidthEm={isCompact ? 0 : 7}
         style={styles.row}
       >
         {lastUse && (

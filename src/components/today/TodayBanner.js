@@ -25,14 +25,14 @@ function getGreeting(now) {
 
 export function TodayBanner() {
   const navigation = useNavigation();
-  const { isLargeText } = useAppTheme();
+  const { isCompact, isLargeText } = useAppTheme();
   const { height } = useWindowDimensions();
   const today = useToday();
   const skyPhase = useClockValue(getSkyPhase);
   const greeting = useClockValue(getGreeting);
   const displayName = useGetProfileQuery().data?.displayName;
   const hasRoomForName =
-    !isLargeText && displayName?.length <= MAX_GREETED_NAME_LENGTH;
+    !isCompact && displayName?.length <= MAX_GREETED_NAME_LENGTH;
   return (
     <ThemeScope maxTextScale={MAX_TEXT_SCALE}>
       <Banner

@@ -4,7 +4,6 @@ import { AppText } from '../../components/common/AppText';
 import { BulletList } from '../../components/common/BulletList';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
-import { NumberedList } from '../../components/common/NumberedList';
 import { Screen } from '../../components/common/Screen';
 import { PosturePicture } from '../../components/illustrations/figures/PosturePicture';
 import { getTechnique } from '../../content/techniques';
@@ -50,7 +49,7 @@ export function TechniqueIntroScreen({ navigation, route }) {
         <AppText variant="subheading" isHeading>
           How to do it
         </AppText>
-        <NumberedList items={[posture, ...steps]} />
+        <BulletList isNumbered items={[posture, ...steps]} />
       </Card>
       <Card tone="amber">
         <AppText variant="subheading" color={colors.warning} isHeading>

@@ -1,7 +1,6 @@
 import { BulletList } from '../../components/common/BulletList';
 import { Card } from '../../components/common/Card';
 import { Notice } from '../../components/common/Notice';
-import { NumberedList } from '../../components/common/NumberedList';
 import { Screen } from '../../components/common/Screen';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { SourceList } from '../../components/common/SourceList';
@@ -19,7 +18,7 @@ export function OximeterGuideScreen() {
       </Card>
       <SectionHeader title="What to do" />
       <Card>
-        <NumberedList items={steps} />
+        <BulletList isNumbered items={steps} />
       </Card>
       <SectionHeader title="Know its limits" />
       <Card>

@@ -173,10 +173,18 @@ module.exports = [
     { ...SCANNER, camera: 'noCamera' },
     'No camera found',
   ),
-  defineState('scanner-camera-error', SCANNER, 'The camera stopped', page =>
-    page.evaluate(() =>
-      window.preview.services.camera.getViewProps().onError(),
-    ),
+  defineState(
+    'scanner-camera-error',
+    SCANNER,
+    'The camera stopped',
+    async page => {
+      await page.waitForFunction(() =>
+        window.preview.services.camera.getViewProps(),
+      );
+      await page.evaluate(() =>
+        window.preview.services.camera.getViewProps().onError(),
+      );
+    },
   ),
   defineState(
     'scanner-invalid-codes',

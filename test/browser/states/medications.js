@@ -23,6 +23,11 @@ async function enterDuplicateTimes(page) {
 
 module.exports = [
   { name: 'medications-empty', query: { ...LIST, scenario: 'empty' } },
+  {
+    name: 'medications-long-name',
+    query: { ...LIST, scenario: 'one-month' },
+    prepare: page => clickButton(page, /^Methylprednisolone/),
+  },
   { name: 'medications-list', query: LIST },
   ...['undetermined', 'denied', 'channelBlocked', 'exactAlarmsDenied'].map(
     notifications => ({

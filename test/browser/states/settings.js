@@ -25,6 +25,7 @@ async function chooseFile(page, buffer) {
 }
 
 module.exports = [
+  { name: 'onboarding-0-splash', query: { storage: 'stalled' } },
   { name: 'onboarding-1-welcome', query: FRESH_INSTALL },
   {
     name: 'onboarding-2-name',
