@@ -185,7 +185,7 @@ describe('speech', () => {
     const { speech } = await renderStep('softMist', 'open');
     await pressButton('Listen');
     expect(speech.utterances[0].text).toBe(
-      'Open the cap. Flip the cap all the way open.',
+      'Open the cap.\nFlip the cap all the way open.',
     );
   });
 
