@@ -8,7 +8,7 @@ import { useIsAppActive } from './useIsAppActive';
 import { useClockValue } from './useNow';
 
 /** Syncs doses, and so rebuilds reminders, at app open, on resume, at midnight and on a time zone change. */
-export function useScheduleSync(isEnabled) {
+export function useScheduleSync({ isOnboarded, isSplashFinished }) {
   const { clock } = useServices();
   const dispatch = useDispatch();
   const [syncDoseEvents] = useSyncDoseEventsMutation();
@@ -19,11 +19,19 @@ export function useScheduleSync(isEnabled) {
   );
 
   useEffect(() => {
-    if (isEnabled && isAppActive) {
+    // After a long absence the sync stores many doses, so it lets Today's first reads go ahead.
+    if (isOnboarded && isAppActive && isSplashFinished) {
       syncDoseEvents();
-    } else if (isEnabled) {
+    } else if (isOnboarded && !isAppActive) {
       // Timers stop in the background, so a rebuild that is still waiting must run now.
       dispatch(startReminderRebuild());
     }
-  }, [isEnabled, isAppActive, dateAndZone, syncDoseEvents, dispatch]);
+  }, [
+    isOnboarded,
+    isSplashFinished,
+    isAppActive,
+    dateAndZone,
+    syncDoseEvents,
+    dispatch,
+  ]);
 }

@@ -53,6 +53,7 @@ export function AppNavigation({ requestedRoute, onRouteRequest }) {
     <>
       <SystemEvents
         isOnboarded={Boolean(profileQuery.data)}
+        isSplashFinished={isSplashFinished}
         onRouteRequest={onRouteRequest}
       />
       <View

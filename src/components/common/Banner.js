@@ -12,6 +12,8 @@ import { ContentColumn } from './ContentColumn';
 import { FocusedStatusBar } from './FocusedStatusBar';
 
 const MAX_MASCOT_SIZE = 120;
+// The meadow image scales with a wider window, so its visible height must too.
+const MAX_PHONE_WIDTH = 560;
 
 function BannerTitle({ title, titleVariant, subtitle, action }) {
   const { colors } = useAppTheme();
@@ -41,10 +43,13 @@ export function Banner({
   pose,
   header,
   action,
-  meadowHeight = 104,
+  meadowHeight: phoneMeadowHeight = 104,
   children,
 }) {
   const skyPhase = useClockValue(getSkyPhase);
+  const { windowWidth } = useAppTheme();
+  const meadowHeight =
+    phoneMeadowHeight * Math.max(1, windowWidth / MAX_PHONE_WIDTH);
   const insets = useSafeAreaInsets();
   const paddingTop = header
     ? insets.top
