@@ -1,4 +1,4 @@
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import { memo } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { useAppTheme } from '../../context/ThemeContext';
