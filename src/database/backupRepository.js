@@ -1,10 +1,10 @@
 /**
- * Reads and replaces every table. Rows cross to and from SQLite as JSON text, which is several times
+ * Reads and writes every table. Rows cross to and from SQLite as JSON text, which is several times
  * faster than one value at a time. Table and column names come from the schema, never from a file.
  */
 import { splitIntoChunks } from '../domain/collections';
 
-const PROGRESS_CHUNK_SIZE = 10000;
+const PROGRESS_CHUNK_SIZE = 5000;
 const REJECTED_ROW_PATTERN =
   /constraint failed|cannot store|datatype mismatch|malformed JSON/i;
 
@@ -15,15 +15,15 @@ export class InvalidTablesError extends Error {
 /** Lists `{ tableName, columns }` in creation order, so a table follows the tables it refers to. */
 async function listTableSchemas(transaction) {
   const rows = await transaction.getAllRows(
-    `SELECT name AS tableName, sql,
+    `SELECT name AS tableName,
        (SELECT json_group_array(json_array(info.name, info.type))
         FROM pragma_table_info(entry.name) AS info) AS columnsJson
      FROM sqlite_schema AS entry WHERE type = 'table' ORDER BY rowid`,
   );
-  return rows.map(({ columnsJson, ...table }) => {
+  return rows.map(({ tableName, columnsJson }) => {
     const columnTypes = JSON.parse(columnsJson);
     return {
-      ...table,
+      tableName,
       columnTypes,
       columns: columnTypes.map(([column]) => column),
     };
@@ -68,27 +68,19 @@ function insertRows(transaction, { tableName, columns }, fileColumns, rows) {
   );
 }
 
-/**
- * Call inside a transaction. Creating the tables again and indexing them last is much faster than
- * deleting rows. `onProgress` receives the inserted fraction of all rows.
- */
-export async function replaceAllTables(transaction, tables, onProgress) {
+/** Fills an empty database. Creating the indexes last is faster than updating them for each row. */
+async function insertAllTables(transaction, tables, onProgress) {
   const schemas = await listTableSchemas(transaction);
-  const indexes = await transaction.getAllRows(
-    "SELECT sql FROM sqlite_schema WHERE type = 'index' AND sql IS NOT NULL",
-  );
   assertSameNames(
     'tables',
     Object.keys(tables),
     schemas.map(({ tableName }) => tableName),
   );
-  for (const { tableName, columns } of [...schemas].reverse()) {
-    assertSameNames(
-      `columns of ${tableName}`,
-      tables[tableName].columns,
-      columns,
-    );
-    await transaction.runStatement(`DROP TABLE ${tableName}`);
+  const indexes = await transaction.getAllRows(
+    "SELECT name, sql FROM sqlite_schema WHERE type = 'index' AND sql IS NOT NULL",
+  );
+  for (const { name } of indexes) {
+    await transaction.runStatement(`DROP INDEX ${name}`);
   }
 
   const totalRowCount = Object.values(tables).reduce(
@@ -98,7 +90,7 @@ export async function replaceAllTables(transaction, tables, onProgress) {
   let insertedRowCount = 0;
   for (const schema of schemas) {
     const { columns, rows } = tables[schema.tableName];
-    await transaction.runStatement(schema.sql);
+    assertSameNames(`columns of ${schema.tableName}`, columns, schema.columns);
     for (const chunk of splitIntoChunks(rows, PROGRESS_CHUNK_SIZE)) {
       await insertRows(transaction, schema, columns, chunk);
       insertedRowCount += chunk.length;
@@ -110,14 +102,15 @@ export async function replaceAllTables(transaction, tables, onProgress) {
   }
 }
 
-/** Checks `tables` against every type and constraint of the schema by inserting them and rolling back. */
-export async function validateTables(database, tables, onProgress) {
+/**
+ * Resolves to the bytes of a new database that holds `tables`, which thereby pass every type and
+ * constraint of the schema. `onProgress` receives the inserted fraction of all rows.
+ */
+export async function createImageFromTables(database, tables, onProgress) {
   try {
-    await database.runTransaction(async transaction => {
-      await transaction.runStatement('SAVEPOINT validation');
-      await replaceAllTables(transaction, tables, onProgress);
-      await transaction.runStatement('ROLLBACK TO validation');
-    });
+    return await database.createImage(transaction =>
+      insertAllTables(transaction, tables, onProgress),
+    );
   } catch (error) {
     throw REJECTED_ROW_PATTERN.test(error.message)
       ? new InvalidTablesError(error.message)

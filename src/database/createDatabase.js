@@ -15,6 +15,19 @@ function createTransaction(connection) {
   return transaction;
 }
 
+async function initializeConnection(connection) {
+  try {
+    await connection.execAsync(
+      'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;',
+    );
+    await migrateDatabase(connection);
+  } catch (error) {
+    await connection.closeAsync();
+    throw error;
+  }
+  return connection;
+}
+
 /**
  * The app's handle on SQLite. It opens and migrates the file on first use, and runs one call at
  * a time because an expo-sqlite transaction captures every concurrent statement. Inside
@@ -24,25 +37,37 @@ export function createDatabase(databaseFile) {
   const enqueueTask = createTaskQueue();
   let connection = null;
 
-  async function openConnection() {
-    const newConnection = await databaseFile.openConnection();
-    try {
-      await newConnection.execAsync(
-        'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;',
-      );
-      await migrateDatabase(newConnection);
-    } catch (error) {
-      await newConnection.closeAsync();
-      throw error;
-    }
-    return newConnection;
-  }
-
   function enqueueOperation(runOperation) {
     return enqueueTask(async () => {
-      connection ??= await openConnection();
+      connection ??= await initializeConnection(
+        await databaseFile.openConnection(),
+      );
       return runOperation(createTransaction(connection));
     });
+  }
+
+  /** Closes the connection before `changeFile`. The next call opens the file again. */
+  function enqueueFileChange(changeFile) {
+    return enqueueTask(async () => {
+      await connection?.closeAsync();
+      connection = null;
+      await changeFile();
+    });
+  }
+
+  /** Runs `runStatements` on a new, migrated database in memory, and resolves to its bytes. */
+  async function createImage(runStatements) {
+    const memoryConnection = await initializeConnection(
+      await databaseFile.openMemoryConnection(),
+    );
+    try {
+      await memoryConnection.withTransactionAsync(() =>
+        runStatements(createTransaction(memoryConnection)),
+      );
+      return await memoryConnection.serializeAsync();
+    } finally {
+      await memoryConnection.closeAsync();
+    }
   }
 
   return {
@@ -60,12 +85,11 @@ export function createDatabase(databaseFile) {
         });
         return result;
       }),
+    createImage,
+    /** Replaces the file's content with a result of `createImage`, in one transaction. */
+    replaceFile: image =>
+      enqueueFileChange(() => databaseFile.replaceFile(image)),
     /** Deletes the file and its journal. The next call creates an empty database. */
-    deleteFile: () =>
-      enqueueTask(async () => {
-        await connection?.closeAsync();
-        connection = null;
-        await databaseFile.deleteFile();
-      }),
+    deleteFile: () => enqueueFileChange(() => databaseFile.deleteFile()),
   };
 }

@@ -13,18 +13,18 @@ export function useBackupRestore() {
   const restartApp = useRestartApp();
   const [state, setState] = useState({ stage: 'idle' });
 
-  /** Enters `stage` and returns the callback that reports its progress. */
-  function startStage(stage) {
-    setState({ stage, progress: 0 });
-    return progress => setState({ stage, progress });
+  function checkFile(file) {
+    const reportProgress = progress =>
+      setState({ stage: 'checking', progress });
+    reportProgress(0);
+    return readBackupFile(services, file, reportProgress);
   }
 
   async function chooseFile() {
     setState({ stage: 'picking' });
     try {
       const file = await services.files.pickFile();
-      const backup =
-        file && (await readBackupFile(services, file, startStage('checking')));
+      const backup = file && (await checkFile(file));
       setState({ stage: backup ? 'ready' : 'idle', backup });
     } catch (error) {
       setState({
@@ -35,8 +35,9 @@ export function useBackupRestore() {
   }
 
   async function restoreChosenBackup() {
+    setState({ stage: 'restoring' });
     try {
-      await restoreBackup(services, state.backup, startStage('restoring'));
+      await restoreBackup(services, state.backup);
       restartApp('Your backup is restored.');
     } catch {
       setState({ ...state, errorCode: 'notSaved' });

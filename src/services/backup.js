@@ -1,8 +1,7 @@
 import {
+  createImageFromTables,
   InvalidTablesError,
   readAllTables,
-  replaceAllTables,
-  validateTables,
 } from '../database/backupRepository';
 import {
   BACKUP_FORMAT,
@@ -11,6 +10,7 @@ import {
   MAX_BACKUP_BYTES,
   parseBackup,
 } from '../domain/backup/parseBackup';
+import { summarizeTables } from '../domain/backup/summarizeTables';
 import { getLocalDate } from '../domain/dates';
 import { loadPreferences, savePreferences } from './preferences';
 
@@ -43,7 +43,10 @@ export async function shareBackup(services) {
   return isShared;
 }
 
-/** Reads and validates a picked file without changing anything. A refusal is a BackupError. */
+/**
+ * Reads and validates a picked file without changing anything. Resolves to
+ * `{ createdAt, preferences, displayName, rowCounts, databaseImage }`. A refusal is a BackupError.
+ */
 export async function readBackupFile(
   { files, database },
   { uri, sizeBytes },
@@ -55,28 +58,39 @@ export async function readBackupFile(
       `sizeBytes must not exceed ${MAX_BACKUP_BYTES}: sizeBytes=${sizeBytes}`,
     );
   }
-  const backup = parseBackup(await files.readText(uri));
+  const { createdAt, preferences, tables } = parseBackup(
+    await files.readText(uri),
+  );
   try {
-    await validateTables(database, backup.tables, onProgress);
+    const databaseImage = await createImageFromTables(
+      database,
+      tables,
+      onProgress,
+    );
+    return {
+      createdAt,
+      preferences,
+      databaseImage,
+      ...summarizeTables(tables),
+    };
   } catch (error) {
     throw error instanceof InvalidTablesError
       ? new BackupError('damaged', error.message)
       : error;
   }
-  return backup;
 }
 
-/** Replaces all records in one transaction, which a failure to save the preferences also rolls back. */
-export function restoreBackup(
+/** Replaces the preferences and all records with a result of readBackupFile, or on failure neither. */
+export async function restoreBackup(
   services,
-  { tables, preferences, createdAt },
-  onProgress,
+  { createdAt, preferences, databaseImage },
 ) {
-  return services.database.runTransaction(async transaction => {
-    await replaceAllTables(transaction, tables, onProgress);
-    await savePreferences(services, {
-      ...preferences,
-      lastBackupAt: createdAt,
-    });
-  });
+  const previousPreferences = await loadPreferences(services);
+  await savePreferences(services, { ...preferences, lastBackupAt: createdAt });
+  try {
+    await services.database.replaceFile(databaseImage);
+  } catch (error) {
+    await savePreferences(services, previousPreferences);
+    throw error;
+  }
 }

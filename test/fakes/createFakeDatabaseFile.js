@@ -1,50 +1,6 @@
+import { createFakeConnection } from './createFakeConnection';
+
 const WRITE_STATEMENT_PATTERN = /^\s*(INSERT|UPDATE|DELETE|CREATE)/;
-
-/** The part of expo-sqlite's SQLiteDatabase that the app calls, on a sql.js database. */
-function createConnection(sqlite, { onStatement, onCommit }) {
-  let isInTransaction = false;
-
-  async function getAllAsync(sql, parameters) {
-    await onStatement(sql, parameters);
-    const rows = [];
-    sqlite.each(sql, parameters, row => rows.push(row));
-    return rows;
-  }
-
-  return {
-    getAllAsync,
-    getFirstAsync: async (sql, parameters) =>
-      (await getAllAsync(sql, parameters))[0] ?? null,
-    async execAsync(sql) {
-      await onStatement(sql, []);
-      sqlite.exec(sql);
-    },
-    async runAsync(sql, parameters) {
-      await onStatement(sql, parameters);
-      sqlite.run(sql, parameters);
-      const changes = sqlite.getRowsModified();
-      if (!isInTransaction) {
-        onCommit();
-      }
-      return { changes };
-    },
-    async withTransactionAsync(runStatements) {
-      sqlite.run('BEGIN');
-      isInTransaction = true;
-      try {
-        await runStatements();
-        sqlite.run('COMMIT');
-      } catch (error) {
-        sqlite.run('ROLLBACK');
-        throw error;
-      } finally {
-        isInTransaction = false;
-      }
-      onCommit();
-    },
-    async closeAsync() {},
-  };
-}
 
 /**
  * A database file on real SQLite, in memory. `saveBytes` receives the file after each commit. With
@@ -56,6 +12,7 @@ export function createFakeDatabaseFile(
 ) {
   let sqlite = new SQL.Database(initialBytes);
   let statementListener = null;
+  let isDiskFull = false;
 
   function exportBytes() {
     const bytes = sqlite.export();
@@ -66,34 +23,54 @@ export function createFakeDatabaseFile(
 
   const saveFile = () => saveBytes?.(exportBytes());
 
-  function rejectWrite(sql) {
-    if (WRITE_STATEMENT_PATTERN.test(sql)) {
+  function setFileBytes(bytes) {
+    sqlite.close();
+    sqlite = new SQL.Database(bytes);
+    saveFile();
+  }
+
+  function assertDiskHasSpace() {
+    if (isDiskFull) {
       throw new Error('database or disk is full');
     }
   }
 
+  async function beginStatement(sql, parameters) {
+    await yieldToEventLoop?.();
+    await statementListener?.(sql, parameters);
+  }
+
   return {
     openConnection: async () =>
-      createConnection(sqlite, {
+      createFakeConnection(sqlite, {
         async onStatement(sql, parameters) {
-          await yieldToEventLoop?.();
-          await statementListener?.(sql, parameters);
+          await beginStatement(sql, parameters);
+          if (WRITE_STATEMENT_PATTERN.test(sql)) {
+            assertDiskHasSpace();
+          }
         },
         onCommit: saveFile,
       }),
-    async deleteFile() {
-      sqlite.close();
-      sqlite = new SQL.Database();
-      saveFile();
+    async openMemoryConnection() {
+      const memorySqlite = new SQL.Database();
+      return createFakeConnection(memorySqlite, {
+        onStatement: beginStatement,
+        onClose: () => memorySqlite.close(),
+      });
     },
+    async replaceFile(image) {
+      assertDiskHasSpace();
+      setFileBytes(image);
+    },
+    deleteFile: async () => setFileBytes(undefined),
 
     exportBytes,
     /** `listener(sql, parameters)` runs before each statement, and fails it by throwing. */
     setStatementListener(listener) {
       statementListener = listener;
     },
-    setIsDiskFull(isDiskFull) {
-      statementListener = isDiskFull ? rejectWrite : null;
+    setIsDiskFull(value) {
+      isDiskFull = value;
     },
   };
 }

@@ -20,9 +20,9 @@ const RECORD_NAMES = {
 };
 
 /** Shows whose backup this is, its date and what it holds. */
-export function BackupContents({ backup: { createdAt, tables } }) {
-  const displayName =
-    tables.profile.rows[0][tables.profile.columns.indexOf('displayName')];
+export function BackupContents({
+  backup: { createdAt, displayName, rowCounts },
+}) {
   return (
     <Card>
       <AppText variant="subheading" isHeading>
@@ -32,7 +32,7 @@ export function BackupContents({ backup: { createdAt, tables } }) {
       <Divider />
       <BulletList
         items={Object.entries(RECORD_NAMES).map(([tableName, names]) =>
-          formatCount(tables[tableName].rows.length, ...names),
+          formatCount(rowCounts[tableName], ...names),
         )}
       />
     </Card>

@@ -12,10 +12,6 @@ const INTRODUCTION =
   'Choose a backup file that Meadowlark saved. You will see what it holds before anything changes.';
 const REPLACE_WARNING =
   'Restoring replaces everything in Meadowlark on this phone. Entries made after the backup will be lost.';
-const PROGRESS_TITLES = {
-  checking: 'Checking the file',
-  restoring: 'Restoring your records',
-};
 const ERROR_MESSAGES = {
   tooLarge: 'That file is over 100 MB, which is too large to be a backup.',
   incomplete: 'That backup is cut short. Copy it again, or save a new one.',
@@ -75,15 +71,23 @@ export function RestoreBackupScreen() {
           />
         </EmptyState>
       )}
-      {stage in PROGRESS_TITLES && (
+      {stage === 'checking' && (
         <EmptyState
           pose="read"
           tone="blue"
-          title={PROGRESS_TITLES[stage]}
+          title="Checking the file"
           message={`${Math.round(progress * 100)}% done. Please keep the app open.`}
         >
           <ProgressBar progress={progress} />
         </EmptyState>
+      )}
+      {stage === 'restoring' && (
+        <EmptyState
+          pose="read"
+          tone="blue"
+          title="Restoring your records"
+          message="Almost done. Please keep the app open."
+        />
       )}
       {stage === 'ready' && (
         <>

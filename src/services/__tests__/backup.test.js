@@ -159,11 +159,41 @@ test('validating a file changes no table', async () => {
 
 test('a failure at any statement of a restore leaves the data unchanged', async () => {
   const target = await createTestServices({ scenario: 'typical' });
-  const backup = await readBackupText(
-    target,
-    (await createTypicalBackup()).text,
+  const { text } = await createTypicalBackup();
+  await expectAtomicOperation(target, async () =>
+    restoreBackup(target, await readBackupText(target, text)),
   );
-  await expectAtomicOperation(target, () => restoreBackup(target, backup));
+});
+
+test('a restore onto a full disk keeps the preferences', async () => {
+  const target = await createTestServices();
+  const backup = await readBackupText(target, await createBackupText(target));
+  await savePreferences(target, { textScale: 1.3 });
+  target.databaseFile.setIsDiskFull(true);
+  await expect(restoreBackup(target, backup)).rejects.toThrow('disk is full');
+  expect((await loadPreferences(target)).textScale).toBe(1.3);
+});
+
+test('a failure to save the preferences keeps the records', async () => {
+  const target = await createTestServices();
+  const expectedTables = await readAllTables(target.database);
+  const { text } = await createTypicalBackup();
+  const backup = await readBackupText(target, text);
+  target.settingsStorage.setEntries = () =>
+    Promise.reject(new Error('write failed'));
+  await expect(restoreBackup(target, backup)).rejects.toThrow('write failed');
+  expect(await readAllTables(target.database)).toEqual(expectedTables);
+});
+
+test('a restored database has every table and index of the schema', async () => {
+  const { services, text } = await createTypicalBackup();
+  const listSchema = () =>
+    services.database.getAllRows(
+      'SELECT name, sql FROM sqlite_schema ORDER BY name',
+    );
+  const expectedSchema = await listSchema();
+  await restoreBackup(services, await readBackupText(services, text));
+  expect(await listSchema()).toEqual(expectedSchema);
 });
 
 test('a cancelled share does not count as a backup', async () => {
@@ -210,7 +240,7 @@ test('returns a backup or a BackupError for any input', async () => {
   await fc.assert(
     fc.asyncProperty(inputArbitrary, input =>
       readBackupText(services, input).then(
-        backup => 'tables' in backup,
+        backup => 'databaseImage' in backup,
         error => error instanceof BackupError,
       ),
     ),

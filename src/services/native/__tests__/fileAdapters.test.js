@@ -4,7 +4,11 @@ import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Paths } from 'expo-file-system';
-import { openDatabaseAsync } from 'expo-sqlite';
+import {
+  backupDatabaseAsync,
+  deserializeDatabaseAsync,
+  openDatabaseAsync,
+} from 'expo-sqlite';
 import { databaseFile } from '../databaseFile';
 import { files } from '../files';
 
@@ -15,6 +19,8 @@ jest.mock('expo-file-system', () =>
   require('../../../../test/native/expoFileSystemMock'),
 );
 jest.mock('expo-sqlite', () => ({
+  backupDatabaseAsync: jest.fn(),
+  deserializeDatabaseAsync: jest.fn(),
   openDatabaseAsync: jest.fn(),
   get defaultDatabaseDirectory() {
     return mockDirectory;
@@ -104,4 +110,47 @@ describe('databaseFile', () => {
       expect(fs.readdirSync(mockDirectory)).toEqual([]);
     },
   );
+});
+
+test('databaseFile.openMemoryConnection never shares a connection', async () => {
+  await databaseFile.openMemoryConnection();
+
+  expect(openDatabaseAsync).toHaveBeenLastCalledWith(':memory:', {
+    useNewConnection: true,
+  });
+});
+
+describe('databaseFile.replaceFile', () => {
+  const image = new Uint8Array([1]);
+  let sourceDatabase;
+  let destDatabase;
+
+  beforeEach(() => {
+    sourceDatabase = { closeAsync: jest.fn() };
+    destDatabase = { closeAsync: jest.fn() };
+    deserializeDatabaseAsync.mockResolvedValue(sourceDatabase);
+    openDatabaseAsync.mockResolvedValue(destDatabase);
+  });
+
+  test('copies the image into the stored database', async () => {
+    await databaseFile.replaceFile(image);
+
+    expect(deserializeDatabaseAsync).toHaveBeenLastCalledWith(image);
+    expect(openDatabaseAsync).toHaveBeenLastCalledWith('meadowlark.db');
+    expect(backupDatabaseAsync).toHaveBeenLastCalledWith({
+      sourceDatabase,
+      destDatabase,
+    });
+  });
+
+  test('closes both connections when the copy fails', async () => {
+    backupDatabaseAsync.mockRejectedValueOnce(new Error('disk is full'));
+
+    await expect(databaseFile.replaceFile(image)).rejects.toThrow(
+      'disk is full',
+    );
+
+    expect(sourceDatabase.closeAsync).toHaveBeenCalled();
+    expect(destDatabase.closeAsync).toHaveBeenCalled();
+  });
 });
