@@ -1,8 +1,10 @@
 /** Entry point of the browser preview. It hands fakes to the same App that the phones run. */
 import axios from 'axios';
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../src/App';
 import { createPreviewServices } from './createPreviewServices';
+import { createPreviewStorage } from './createPreviewStorage';
 import { ReminderTray } from './ReminderTray';
 import { setFontScale } from './setFontScale';
 import { Workbench } from './Workbench';
@@ -11,6 +13,9 @@ const WORKBENCH_MIN_WIDTH = 900;
 
 // Chromium's XMLHttpRequest logs an error for the User-Agent header that Open Food Facts requires.
 axios.defaults.adapter = 'fetch';
+
+// Phones detach the inactive tabs by default, and browsers only on request.
+enableScreens();
 
 async function startPreview() {
   const root = createRoot(document.getElementById('root'));
@@ -21,17 +26,21 @@ async function startPreview() {
   }
 
   setFontScale(Number(query.fontScale ?? 1));
-  const [services] = await Promise.all([
-    createPreviewServices(query),
+  const now = query.now ? new Date(query.now).getTime() : Date.now();
+  const loadingStart = performance.now();
+  const [storage] = await Promise.all([
+    createPreviewStorage(query, now),
     ...[...document.fonts].map(font => font.load()),
   ]);
+  // The benchmark leaves this span out of the app's start.
+  performance.measure('previewLoading', { start: loadingStart });
+  const services = createPreviewServices(query, storage, now);
   const initialRoute = query.screen && {
     name: query.screen,
     params: query.params && JSON.parse(query.params),
   };
   // The workbench, the browser tests and the scripts drive the app through this object.
   window.preview = { services, setFontScale };
-  performance.mark('appStart');
   root.render(
     <>
       <App services={services} initialRoute={initialRoute} />
@@ -40,7 +49,6 @@ async function startPreview() {
   );
 }
 
-performance.mark('bundleEvaluated');
 startPreview().catch(error => {
   document.body.textContent = error.message;
   throw error;
