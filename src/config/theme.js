@@ -24,12 +24,7 @@ function createTextStyles(typography, colors) {
 }
 
 /** Builds the Paper theme, extended with the app's colors, tones and scaled text styles. */
-export function createTheme({
-  colorScheme,
-  textScale,
-  windowWidth,
-  isReducedMotion,
-}) {
+function createTheme({ colorScheme, textScale, windowWidth, isReducedMotion }) {
   const { colors, tones } = COLOR_SCHEMES[colorScheme];
   const typography = createTypography(textScale, windowWidth);
   return {
@@ -45,4 +40,15 @@ export function createTheme({
     isReducedMotion,
     ...getTextDensity(typography, windowWidth),
   };
+}
+
+const themesByKey = new Map();
+
+/** Returns the same theme object for equal `settings`, which are the parameters of createTheme. */
+export function getTheme(settings) {
+  const key = JSON.stringify(settings);
+  if (!themesByKey.has(key)) {
+    themesByKey.set(key, createTheme(settings));
+  }
+  return themesByKey.get(key);
 }

@@ -1,7 +1,6 @@
-import { useMemo } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import { ThemeProvider, useTheme } from 'react-native-paper';
-import { createTheme } from '../config/theme';
+import { getTheme } from '../config/theme';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { usePreferences } from './PreferencesContext';
 
@@ -13,10 +12,12 @@ export function AppThemeProvider({ children }) {
   const isReducedMotion = useReducedMotion();
   const colorScheme = themeMode === 'system' ? systemColorScheme : themeMode;
   const textScale = fontScale * preferredTextScale;
-  const theme = useMemo(
-    () => createTheme({ colorScheme, textScale, windowWidth, isReducedMotion }),
-    [colorScheme, textScale, windowWidth, isReducedMotion],
-  );
+  const theme = getTheme({
+    colorScheme,
+    textScale,
+    windowWidth,
+    isReducedMotion,
+  });
   return <ThemeProvider theme={theme}>{children}</ThemeProvider>;
 }
 
@@ -26,16 +27,12 @@ export function AppThemeProvider({ children }) {
  */
 export function ThemeScope({ colorScheme, maxTextScale = Infinity, children }) {
   const { dark, textScale, windowWidth, isReducedMotion } = useTheme();
-  const theme = useMemo(
-    () =>
-      createTheme({
-        colorScheme: colorScheme ?? (dark ? 'dark' : 'light'),
-        textScale: Math.min(textScale, maxTextScale),
-        windowWidth,
-        isReducedMotion,
-      }),
-    [colorScheme, dark, textScale, maxTextScale, windowWidth, isReducedMotion],
-  );
+  const theme = getTheme({
+    colorScheme: colorScheme ?? (dark ? 'dark' : 'light'),
+    textScale: Math.min(textScale, maxTextScale),
+    windowWidth,
+    isReducedMotion,
+  });
   return <ThemeProvider theme={theme}>{children}</ThemeProvider>;
 }
 

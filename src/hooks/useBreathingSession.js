@@ -4,6 +4,7 @@ import { useServices } from '../context/ServicesContext';
 import { useSnackbar } from '../context/SnackbarContext';
 import { createSessionRecord } from '../domain/breathingSession';
 import { useSaveBreathingSessionMutation } from '../store/breathingApi';
+import { ERROR_ONLY } from '../store/hookOptions';
 import { useKeepAwake } from './useKeepAwake';
 import { useSessionTimer } from './useSessionTimer';
 
@@ -19,7 +20,7 @@ export function useBreathingSession(plan) {
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
   const [saveSession, { isError: hasSaveFailed }] =
-    useSaveBreathingSessionMutation();
+    useSaveBreathingSessionMutation(ERROR_ONLY);
   const [id] = useState(() => ids.createId());
   const [startedAt] = useState(() => clock.getNow());
 

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useRecordDosesMutation } from '../store/doseApi';
+import { TRIGGER_ONLY } from '../store/hookOptions';
 import { useRecordAction } from './useRecordAction';
-
-// The list does not show the request's state, so that state must not render it again.
-const MUTATION_OPTIONS = { selectFromResult: () => ({}) };
 
 const listIds = doses => doses.map(dose => dose.id);
 
@@ -15,7 +13,7 @@ const listIds = doses => doses.map(dose => dose.id);
 export function useDoseActions() {
   const navigation = useNavigation();
   const recordAction = useRecordAction();
-  const [recordDoses] = useRecordDosesMutation(MUTATION_OPTIONS);
+  const [recordDoses] = useRecordDosesMutation(TRIGGER_ONLY);
 
   return useMemo(() => {
     const clearRecords = doses =>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
@@ -26,9 +27,24 @@ const TAB_ITEMS = {
 
 const SINGLE_LINE_MAX_LENGTH = 7;
 
-function TabButton({ label, icon, widthWeight, isSelected, onPress }) {
+const TabButton = memo(function TabButtonView({
+  route,
+  isSelected,
+  navigation,
+}) {
+  const { label, icon, widthWeight } = TAB_ITEMS[route.name];
   const { colors, tones, textScale, windowWidth } = useAppTheme();
   const color = isSelected ? colors.primary : colors.secondaryText;
+
+  function handlePress() {
+    navigation.emit({
+      type: 'tabPress',
+      target: route.key,
+      canPreventDefault: true,
+    });
+    navigation.navigate(route.name);
+  }
+
   return (
     <Touchable
       role="tab"
@@ -36,7 +52,7 @@ function TabButton({ label, icon, widthWeight, isSelected, onPress }) {
       label={label}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
-      onPress={onPress}
+      onPress={handlePress}
       style={[styles.tab, { flex: widthWeight }]}
     >
       <View
@@ -60,20 +76,10 @@ function TabButton({ label, icon, widthWeight, isSelected, onPress }) {
       </AppText>
     </Touchable>
   );
-}
+});
 
 export function TabBar({ state, navigation, insets }) {
   const { colors } = useAppTheme();
-
-  function handlePress(route) {
-    navigation.emit({
-      type: 'tabPress',
-      target: route.key,
-      canPreventDefault: true,
-    });
-    navigation.navigate(route.name);
-  }
-
   return (
     <View
       style={[
@@ -89,9 +95,9 @@ export function TabBar({ state, navigation, insets }) {
         {state.routes.map((route, index) => (
           <TabButton
             key={route.key}
-            {...TAB_ITEMS[route.name]}
+            route={route}
             isSelected={index === state.index}
-            onPress={() => handlePress(route)}
+            navigation={navigation}
           />
         ))}
       </View>

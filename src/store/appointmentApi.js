@@ -2,7 +2,6 @@ import {
   deleteAppointment,
   findPrep,
   getAppointment,
-  getNextAppointment,
   listAppointmentsByDateRange,
   saveAppointment,
   updatePrep,
@@ -13,7 +12,6 @@ import { baseApi } from './baseApi';
 
 export const {
   useGetAppointmentQuery,
-  useGetNextAppointmentQuery,
   useListAppointmentsQuery,
   useFindPrepQuery,
   useSaveAppointmentMutation,
@@ -26,10 +24,6 @@ export const {
     getAppointment: build.query({
       query: appointmentId => services =>
         getAppointment(services.database, appointmentId),
-      providesTags: ['Appointment'],
-    }),
-    getNextAppointment: build.query({
-      query: today => services => getNextAppointment(services.database, today),
       providesTags: ['Appointment'],
     }),
     listAppointments: build.query({

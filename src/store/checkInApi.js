@@ -1,23 +1,13 @@
-import {
-  getCheckIn,
-  listCheckInsByDateRange,
-  replaceCheckIns,
-} from '../database/checkInRepository';
+import { getCheckIn, replaceCheckIns } from '../database/checkInRepository';
 import { saveCheckIn } from '../services/saveCheckIn';
 import { baseApi } from './baseApi';
 
 export const {
-  useListCheckInsQuery,
   useGetCheckInQuery,
   useSaveCheckInMutation,
   useReplaceCheckInsMutation,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
-    listCheckIns: build.query({
-      query: range => services =>
-        listCheckInsByDateRange(services.database, range),
-      providesTags: ['CheckIn'],
-    }),
     getCheckIn: build.query({
       query: localDate => services => getCheckIn(services.database, localDate),
       providesTags: ['CheckIn'],

@@ -1,7 +1,6 @@
 import {
   deleteFoodProduct,
   getFoodProduct,
-  getLatestFoodProduct,
   listFoodProducts,
   saveFoodName,
   saveFoodProduct,
@@ -16,7 +15,6 @@ const TAGS = ['FoodProduct'];
 
 export const {
   useGetFoodProductQuery,
-  useGetLatestFoodProductQuery,
   useListFoodProductsQuery,
   useMarkFoodProductScannedMutation,
   useSaveFoodNameMutation,
@@ -26,10 +24,6 @@ export const {
   endpoints: build => ({
     getFoodProduct: build.query({
       query: barcode => services => getFoodProduct(services.database, barcode),
-      providesTags: TAGS,
-    }),
-    getLatestFoodProduct: build.query({
-      query: () => services => getLatestFoodProduct(services.database),
       providesTags: TAGS,
     }),
     listFoodProducts: build.query({

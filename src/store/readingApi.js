@@ -2,7 +2,6 @@ import { listCheckInsByDateRange } from '../database/checkInRepository';
 import {
   deleteReading,
   getLatestFlow,
-  getLatestReading,
   getReading,
   getReadingPage,
   listReadingsByDateRange,
@@ -13,7 +12,6 @@ import { HISTORY_PAGING } from './historyPaging';
 
 export const {
   useGetReadingQuery,
-  useGetLatestReadingQuery,
   useGetLatestFlowQuery,
   useListReadingsQuery,
   useGetChartRecordsQuery,
@@ -24,10 +22,6 @@ export const {
   endpoints: build => ({
     getReading: build.query({
       query: id => services => getReading(services.database, id),
-      providesTags: ['Reading'],
-    }),
-    getLatestReading: build.query({
-      query: () => services => getLatestReading(services.database),
       providesTags: ['Reading'],
     }),
     getLatestFlow: build.query({

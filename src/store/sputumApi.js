@@ -1,6 +1,5 @@
 import {
   deleteSputumEntry,
-  getLatestSputumEntry,
   getPrecedingColorRun,
   getSputumEntry,
   getSputumPage,
@@ -12,7 +11,6 @@ import { HISTORY_PAGING } from './historyPaging';
 
 export const {
   useGetSputumEntryQuery,
-  useGetLatestSputumEntryQuery,
   useGetPrecedingColorRunQuery,
   useListSputumEntriesQuery,
   useListSputumPagesInfiniteQuery,
@@ -22,10 +20,6 @@ export const {
   endpoints: build => ({
     getSputumEntry: build.query({
       query: id => services => getSputumEntry(services.database, id),
-      providesTags: ['Sputum'],
-    }),
-    getLatestSputumEntry: build.query({
-      query: () => services => getLatestSputumEntry(services.database),
       providesTags: ['Sputum'],
     }),
     getPrecedingColorRun: build.query({

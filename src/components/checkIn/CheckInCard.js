@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useToday } from '../../hooks/useNow';
 import { useGetCheckInQuery } from '../../store/checkInApi';
+import { DATA_ONLY } from '../../store/hookOptions';
 import { formatCheckInZone } from '../../utils/formatCheckIn';
 import { ListCard } from '../common/Card';
 import { ListRow } from '../common/ListRow';
@@ -10,7 +11,7 @@ import { ZONE_BADGES } from './ZoneMark';
 export function CheckInCard() {
   const navigation = useNavigation();
   const today = useToday();
-  const { currentData: checkIn } = useGetCheckInQuery(today);
+  const { currentData: checkIn } = useGetCheckInQuery(today, DATA_ONLY);
   return (
     <ListCard>
       {checkIn ? (

@@ -9,14 +9,15 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../../config/layout';
 import { useAppTheme } from '../../context/ThemeContext';
+import { useDeferredMount } from '../../hooks/useDeferredMount';
 import { ContentColumn } from './ContentColumn';
-import { Deferred } from './Deferred';
 import { FocusedStatusBar } from './FocusedStatusBar';
 
 /** The frame of a screen that starts with a picture `banner`; `children` scroll on a sheet below it. */
 export function BannerScreen({ banner, children }) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const isContentMounted = useDeferredMount();
   const scrollViewRef = useRef(null);
   const [isScrolled, setIsScrolled] = useState(false);
   const backgroundStyle = { backgroundColor: colors.background };
@@ -44,9 +45,7 @@ export function BannerScreen({ banner, children }) {
             { paddingBottom: SPACING.xl + insets.bottom },
           ]}
         >
-          <ContentColumn>
-            <Deferred>{children}</Deferred>
-          </ContentColumn>
+          <ContentColumn>{isContentMounted && children}</ContentColumn>
         </View>
       </ScrollView>
       {isScrolled && (

@@ -7,9 +7,9 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../config/layout';
 import { useAppTheme } from '../../context/ThemeContext';
+import { useDeferredMount } from '../../hooks/useDeferredMount';
 import { AppText } from './AppText';
 import { ContentColumn } from './ContentColumn';
-import { Deferred } from './Deferred';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -32,6 +32,7 @@ export function Screen({
 }) {
   const { colors, isLargeText } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const isContentMounted = useDeferredMount();
   const isFooterScrolling = isLargeText && !isFooterPinned;
   return (
     <View
@@ -44,7 +45,7 @@ export function Screen({
         },
       ]}
     >
-      <Deferred>{background}</Deferred>
+      {isContentMounted && background}
       <FocusedStatusBar />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <ContentColumn>
@@ -62,16 +63,12 @@ export function Screen({
                 {title}
               </AppText>
             )}
-            <Deferred>
-              {children}
-              {isFooterScrolling && footer}
-            </Deferred>
+            {isContentMounted && children}
+            {isContentMounted && isFooterScrolling && footer}
           </ContentColumn>
         </ScrollView>
-        {!isFooterScrolling && footer && (
-          <ContentColumn style={styles.footer}>
-            <Deferred>{footer}</Deferred>
-          </ContentColumn>
+        {isContentMounted && !isFooterScrolling && footer && (
+          <ContentColumn style={styles.footer}>{footer}</ContentColumn>
         )}
       </KeyboardAvoidingView>
     </View>

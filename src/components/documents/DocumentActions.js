@@ -3,6 +3,7 @@ import {
   usePrintDocumentMutation,
   useShareDocumentMutation,
 } from '../../store/documentApi';
+import { TRIGGER_ONLY } from '../../store/hookOptions';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { Notice } from '../common/Notice';
@@ -19,8 +20,8 @@ const FAILURE_MESSAGES = {
  * of it. `fileName` includes the .pdf extension, and `title` names the share sheet.
  */
 export function DocumentActions({ renderHtml, fileName, title }) {
-  const [printDocument] = usePrintDocumentMutation();
-  const [shareDocument] = useShareDocumentMutation();
+  const [printDocument] = usePrintDocumentMutation(TRIGGER_ONLY);
+  const [shareDocument] = useShareDocumentMutation(TRIGGER_ONLY);
   const [{ pendingAction, failedAction }, setStatus] = useState({});
   // Two taps can arrive before the render that disables the buttons.
   const isRunning = useRef(false);

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useRecordAction } from '../../hooks/useRecordAction';
+import { TRIGGER_ONLY } from '../../store/hookOptions';
 import {
   useLogUseMutation,
   useRemoveUseMutation,
@@ -11,8 +12,8 @@ const CONFIRMATION_DURATION_MS = 3000;
 
 export function LogUseButton({ medication, variant = 'tonal' }) {
   const recordAction = useRecordAction();
-  const [logUse] = useLogUseMutation();
-  const [removeUse] = useRemoveUseMutation();
+  const [logUse] = useLogUseMutation(TRIGGER_ONLY);
+  const [removeUse] = useRemoveUseMutation(TRIGGER_ONLY);
   const [isLogged, setIsLogged] = useState(false);
   const label = isLogged ? 'Logged' : 'Log a use';
 

@@ -1,4 +1,5 @@
 import { useRecordAction } from '../../hooks/useRecordAction';
+import { DATA_ONLY } from '../../store/hookOptions';
 import { useListMedicationsQuery } from '../../store/medicationApi';
 import {
   useGetProfileQuery,
@@ -10,7 +11,10 @@ import { ReminderProblemNotice } from './ReminderProblemNotice';
 
 function useReminderSettings() {
   const { data: profile } = useGetProfileQuery();
-  const { data: medications = [] } = useListMedicationsQuery();
+  const { data: medications = [] } = useListMedicationsQuery(
+    undefined,
+    DATA_ONLY,
+  );
   return {
     isEnabled: Boolean(profile?.remindersEnabled),
     isNeeded: medications.some(

@@ -5,6 +5,7 @@ import { isMedicationCurrent } from '../../domain/medications';
 import { useEntryTimeFormatter } from '../../hooks/useEntryTimeFormatter';
 import { useToday } from '../../hooks/useNow';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
+import { DATA_ONLY } from '../../store/hookOptions';
 import { useListMedicationsQuery } from '../../store/medicationApi';
 import {
   useListUseHistoryQuery,
@@ -21,11 +22,14 @@ function RescueMedicationCard({ medication, today }) {
   const { isCompact } = useAppTheme();
   const formatTime = useTimeFormatter();
   const formatEntryTime = useEntryTimeFormatter();
-  const { data: todayUses } = useListUsesQuery(getTrailingRange(today, 1));
-  const { data: [lastUse] = [] } = useListUseHistoryQuery({
-    medicationId: medication.id,
-    limit: 1,
-  });
+  const { data: todayUses } = useListUsesQuery(
+    getTrailingRange(today, 1),
+    DATA_ONLY,
+  );
+  const { data: [lastUse] = [] } = useListUseHistoryQuery(
+    { medicationId: medication.id, limit: 1 },
+    DATA_ONLY,
+  );
   const useCount = todayUses?.filter(
     use => use.medicationId === medication.id,
   ).length;
@@ -52,7 +56,10 @@ function RescueMedicationCard({ medication, today }) {
 /** A card for each rescue medication, with today's count and one-tap logging. */
 export function RescueMedications() {
   const today = useToday();
-  const { data: medications = [] } = useListMedicationsQuery();
+  const { data: medications = [] } = useListMedicationsQuery(
+    undefined,
+    DATA_ONLY,
+  );
   return medications
     .filter(
       medication =>

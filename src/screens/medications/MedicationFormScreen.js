@@ -18,6 +18,7 @@ import {
   medicationFormSchema,
 } from '../../domain/medicationForm';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { TRIGGER_ONLY } from '../../store/hookOptions';
 import {
   useAddMedicationMutation,
   useChangeMedicationMutation,
@@ -48,8 +49,8 @@ function MedicationForm({ medication }) {
     control: form.control,
     name: ['type', 'scheduleKind', 'isCourse', 'hasSteps'],
   });
-  const [addMedication] = useAddMedicationMutation();
-  const [changeMedication] = useChangeMedicationMutation();
+  const [addMedication] = useAddMedicationMutation(TRIGGER_ONLY);
+  const [changeMedication] = useChangeMedicationMutation(TRIGGER_ONLY);
   const showSnackbar = useSnackbar();
 
   async function handleSave(fields) {

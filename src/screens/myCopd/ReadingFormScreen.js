@@ -20,6 +20,7 @@ import {
   PULSE_LIMITS,
   SPO2_LIMITS,
 } from '../../domain/readings';
+import { TRIGGER_ONLY } from '../../store/hookOptions';
 import {
   useDeleteReadingMutation,
   useGetReadingQuery,
@@ -49,8 +50,8 @@ function OxygenFields() {
 }
 
 function ReadingForm({ reading }) {
-  const [saveReading] = useSaveReadingMutation();
-  const [deleteReading] = useDeleteReadingMutation();
+  const [saveReading] = useSaveReadingMutation(TRIGGER_ONLY);
+  const [deleteReading] = useDeleteReadingMutation(TRIGGER_ONLY);
   return (
     <LogEntryForm
       title={reading ? EDIT_TITLE : 'Add reading'}

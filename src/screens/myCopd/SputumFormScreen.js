@@ -19,6 +19,7 @@ import {
 import { getTakenAt } from '../../domain/entryTime';
 import { createSputumFormSchema } from '../../domain/sputum';
 import { useColorFinding } from '../../hooks/useColorFinding';
+import { TRIGGER_ONLY } from '../../store/hookOptions';
 import {
   useDeleteSputumEntryMutation,
   useGetSputumEntryQuery,
@@ -62,8 +63,8 @@ function BloodNotice() {
 }
 
 function SputumForm({ entry }) {
-  const [saveEntry] = useSaveSputumEntryMutation();
-  const [deleteEntry] = useDeleteSputumEntryMutation();
+  const [saveEntry] = useSaveSputumEntryMutation(TRIGGER_ONLY);
+  const [deleteEntry] = useDeleteSputumEntryMutation(TRIGGER_ONLY);
   return (
     <LogEntryForm
       title={entry ? EDIT_TITLE : 'Log mucus'}
