@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Icon } from '../components/common/Icon';
@@ -27,24 +27,10 @@ const TAB_ITEMS = {
 
 const SINGLE_LINE_MAX_LENGTH = 7;
 
-const TabButton = memo(function TabButtonView({
-  route,
-  isSelected,
-  navigation,
-}) {
+const TabButton = memo(function TabButtonView({ route, isSelected, onSelect }) {
   const { label, icon, widthWeight } = TAB_ITEMS[route.name];
   const { colors, tones, textScale, windowWidth } = useAppTheme();
   const color = isSelected ? colors.primary : colors.secondaryText;
-
-  function handlePress() {
-    navigation.emit({
-      type: 'tabPress',
-      target: route.key,
-      canPreventDefault: true,
-    });
-    navigation.navigate(route.name);
-  }
-
   return (
     <Touchable
       role="tab"
@@ -52,7 +38,7 @@ const TabButton = memo(function TabButtonView({
       label={label}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
-      onPress={handlePress}
+      onPress={() => onSelect(route)}
       style={[styles.tab, { flex: widthWeight }]}
     >
       <View
@@ -80,6 +66,26 @@ const TabButton = memo(function TabButtonView({
 
 export function TabBar({ state, navigation, insets }) {
   const { colors } = useAppTheme();
+  const [pressedRoute, setPressedRoute] = useState(null);
+  const selectedRoute = pressedRoute ?? state.routes[state.index];
+
+  // The timeout lets the bar draw its selection before the tab's screen renders.
+  useEffect(() => {
+    if (!pressedRoute) {
+      return undefined;
+    }
+    const timeoutId = setTimeout(() => {
+      navigation.emit({
+        type: 'tabPress',
+        target: pressedRoute.key,
+        canPreventDefault: true,
+      });
+      navigation.navigate(pressedRoute.name);
+      setPressedRoute(null);
+    });
+    return () => clearTimeout(timeoutId);
+  }, [navigation, pressedRoute]);
+
   return (
     <View
       style={[
@@ -92,12 +98,12 @@ export function TabBar({ state, navigation, insets }) {
       ]}
     >
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map((route, index) => (
+        {state.routes.map(route => (
           <TabButton
             key={route.key}
             route={route}
-            isSelected={index === state.index}
-            navigation={navigation}
+            isSelected={route.key === selectedRoute.key}
+            onSelect={setPressedRoute}
           />
         ))}
       </View>
