@@ -11,6 +11,7 @@ import {
 } from '../config/layout';
 import { getTabLabelStyle } from '../config/typography';
 import { useAppTheme } from '../context/ThemeContext';
+import { runAfterNextFrame } from '../utils/runAfterNextFrame';
 
 // `widthWeight` gives the longest word of each label room on a narrow phone.
 const TAB_ITEMS = {
@@ -69,12 +70,12 @@ export function TabBar({ state, navigation, insets }) {
   const [pressedRoute, setPressedRoute] = useState(null);
   const selectedRoute = pressedRoute ?? state.routes[state.index];
 
-  // The timeout lets the bar draw its selection before the tab's screen renders.
+  // The bar draws its selection first, because a tab's screen can be slow to render.
   useEffect(() => {
     if (!pressedRoute) {
       return undefined;
     }
-    const timeoutId = setTimeout(() => {
+    return runAfterNextFrame(() => {
       navigation.emit({
         type: 'tabPress',
         target: pressedRoute.key,
@@ -83,7 +84,6 @@ export function TabBar({ state, navigation, insets }) {
       navigation.navigate(pressedRoute.name);
       setPressedRoute(null);
     });
-    return () => clearTimeout(timeoutId);
   }, [navigation, pressedRoute]);
 
   return (
