@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../components/common/Button';
 import { ErrorState } from '../components/common/ErrorState';
+import { GetHelpButton } from '../components/common/GetHelpButton';
 import { Screen } from '../components/common/Screen';
 
 const FAILURE_TEXTS = {
@@ -35,12 +36,7 @@ export function RecoveryScreen({ kind, onRetry }) {
         icon="weather-windy"
         onPress={() => navigation.navigate('RescueBreathing')}
       />
-      <Button
-        label="Get help"
-        icon="lifebuoy"
-        variant="dangerTonal"
-        onPress={() => navigation.navigate('GetHelp')}
-      />
+      <GetHelpButton />
       <ErrorState title={title} message={message} onRetry={onRetry} />
     </Screen>
   );

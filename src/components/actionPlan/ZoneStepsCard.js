@@ -4,7 +4,7 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { Notice } from '../common/Notice';
-import { RouteButton } from '../help/RouteButton';
+import { RouteButton } from '../common/RouteButton';
 import { PlanText } from './PlanText';
 
 /** The user's steps for `zone`, or a prompt to add them. */

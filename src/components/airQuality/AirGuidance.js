@@ -3,6 +3,7 @@ import { getAqiText } from '../../utils/formatAirReading';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
+import { GetHelpButton } from '../common/GetHelpButton';
 import { Notice } from '../common/Notice';
 
 const TITLE = 'EPA guidance for lung disease';
@@ -35,12 +36,7 @@ export function AirGuidance({ aqi, isStale }) {
             navigation.navigate('Article', { articleId: 'smoke-and-weather' })
           }
         />
-        <Button
-          label="Get help"
-          icon="lifebuoy"
-          variant="surface"
-          onPress={() => navigation.navigate('GetHelp')}
-        />
+        <GetHelpButton variant="surface" />
       </ButtonRow>
     </Notice>
   );

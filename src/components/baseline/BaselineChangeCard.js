@@ -6,8 +6,9 @@ import { useListTodayBaselineChangesQuery } from '../../store/baselineApi';
 import { formatTodayBaselineChange } from '../../utils/formatBaselineChange';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
+import { GetHelpButton } from '../common/GetHelpButton';
 import { Notice } from '../common/Notice';
-import { RouteButton } from '../help/RouteButton';
+import { RouteButton } from '../common/RouteButton';
 import { BaselineResetDialog } from './BaselineResetDialog';
 
 /** On Today: one card for all of today's changes from the baseline, and nothing without one. */
@@ -26,12 +27,7 @@ export function BaselineChangeCard() {
       message={`${changesText} Contact your clinician.`}
     >
       <ButtonRow>
-        <RouteButton
-          routeName="GetHelp"
-          label="Get help"
-          icon="lifebuoy"
-          variant="dangerSurface"
-        />
+        <GetHelpButton variant="dangerSurface" />
         <RouteButton routeName="ActionPlan" label="My plan" variant="surface" />
       </ButtonRow>
       <Button

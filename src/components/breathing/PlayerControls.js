@@ -4,8 +4,8 @@ import { ThemeScope, useAppTheme } from '../../context/ThemeContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRepeatTapGuard } from '../../hooks/useRepeatTapGuard';
 import { Button } from '../common/Button';
+import { GetHelpButton } from '../common/GetHelpButton';
 import { Grid } from '../common/Grid';
-import { RouteButton } from '../help/RouteButton';
 
 // "Resume" fits half of the row while the text scale is at most windowWidth / this value.
 const WINDOW_WIDTH_PER_TEXT_SCALE = 215;
@@ -64,11 +64,8 @@ export function PlayerControls({ session, isRescue, onRestart }) {
         <PauseAndStopButtons session={session} />
       )}
       <ThemeScope colorScheme="light">
-        <RouteButton
-          routeName="GetHelp"
+        <GetHelpButton
           label={isRescue && !isLargeText ? 'Not easing? Get help' : 'Get help'}
-          icon="lifebuoy"
-          variant="dangerTonal"
         />
       </ThemeScope>
     </ThemeScope>

@@ -5,7 +5,7 @@ import { Button } from '../common/Button';
 import { ListCard } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { QueryView } from '../common/QueryView';
-import { RouteButton } from '../help/RouteButton';
+import { RouteButton } from '../common/RouteButton';
 import { SessionRow } from './SessionRow';
 
 const PAGE_SIZE = 5;

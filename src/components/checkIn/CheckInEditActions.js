@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useReplaceCheckInsMutation } from '../../store/checkInApi';
+import { RouteButton } from '../common/RouteButton';
 import { DeleteButton } from '../forms/DeleteButton';
-import { RouteButton } from '../help/RouteButton';
 
 export function CheckInEditActions({ checkIn }) {
   const navigation = useNavigation();

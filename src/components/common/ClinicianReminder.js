@@ -1,6 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
+import { GetHelpButton } from './GetHelpButton';
 import { Notice } from './Notice';
 
 /**
@@ -14,17 +13,11 @@ export function ClinicianReminder({
   isAlert,
   children,
 }) {
-  const navigation = useNavigation();
   const message = ['Contact your clinician.', detail].filter(Boolean).join(' ');
   return (
     <Notice tone={tone} title={title} message={message} isAlert={isAlert}>
       <ButtonRow>
-        <Button
-          label="Get help"
-          icon="lifebuoy"
-          variant="dangerSurface"
-          onPress={() => navigation.navigate('GetHelp')}
-        />
+        <GetHelpButton variant="dangerSurface" />
         {children}
       </ButtonRow>
     </Notice>

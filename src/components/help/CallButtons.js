@@ -3,7 +3,7 @@ import { useEmergencyNumber } from '../../hooks/useEmergencyNumber';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useGetActionPlanQuery } from '../../store/actionPlanApi';
 import { Button } from '../common/Button';
-import { RouteButton } from './RouteButton';
+import { RouteButton } from '../common/RouteButton';
 
 /** Opens the dialer. On a device without one, it shows the number to dial. */
 export function CallButton({ phoneNumber, ...buttonProps }) {

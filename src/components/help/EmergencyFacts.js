@@ -9,9 +9,9 @@ import { formatSheetDates } from '../../utils/formatEmergencySheet';
 import { ZoneCard } from '../actionPlan/ZoneCard';
 import { AppText } from '../common/AppText';
 import { ListCard } from '../common/Card';
+import { RouteButton } from '../common/RouteButton';
 import { SectionHeader } from '../common/SectionHeader';
 import { CallButton } from './CallButtons';
-import { RouteButton } from './RouteButton';
 
 function FactRow({ label, text, textVariant = 'subheading', children }) {
   return (

@@ -1,8 +1,8 @@
 import { useEmergencyNumber } from '../../hooks/useEmergencyNumber';
 import { ButtonRow } from '../common/ButtonRow';
+import { GetHelpButton } from '../common/GetHelpButton';
 import { Notice } from '../common/Notice';
 import { EmergencyCallButton } from './CallButtons';
-import { RouteButton } from './RouteButton';
 
 /** States the emergency sign that was recorded (`title`), with the emergency call and Get Help. */
 export function EmergencyNotice({ title, isAlert = true }) {
@@ -16,12 +16,7 @@ export function EmergencyNotice({ title, isAlert = true }) {
     >
       <ButtonRow>
         <EmergencyCallButton />
-        <RouteButton
-          routeName="GetHelp"
-          label="Get help"
-          icon="lifebuoy"
-          variant="dangerSurface"
-        />
+        <GetHelpButton variant="dangerSurface" />
       </ButtonRow>
     </Notice>
   );

@@ -7,8 +7,8 @@ import { useListReadingsQuery } from '../../store/readingApi';
 import { useListSputumEntriesQuery } from '../../store/sputumApi';
 import { formatDayFindings } from '../../utils/formatDayFindings';
 import { ClinicianReminder } from '../common/ClinicianReminder';
+import { RouteButton } from '../common/RouteButton';
 import { EmergencyNotice } from './EmergencyNotice';
-import { RouteButton } from './RouteButton';
 
 /** On Today: one reminder for all of today's entries that call for one, and nothing without any. */
 export function TodayClinicianReminder() {

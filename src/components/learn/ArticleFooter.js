@@ -5,8 +5,8 @@ import { useAppTheme } from '../../context/ThemeContext';
 import { CONTACT_HEADING } from '../../utils/formatArticle';
 import { AppText } from '../common/AppText';
 import { BulletList } from '../common/BulletList';
-import { Button } from '../common/Button';
 import { Card, ListCard } from '../common/Card';
+import { GetHelpButton } from '../common/GetHelpButton';
 import { ListRow } from '../common/ListRow';
 import { SectionHeader } from '../common/SectionHeader';
 import { SourceList } from '../common/SourceList';
@@ -28,12 +28,7 @@ export function ArticleFooter({ article }) {
           items={article.contactReasons}
           bulletColor={colors.warning}
         />
-        <Button
-          label="Get help"
-          icon="lifebuoy"
-          variant="dangerSurface"
-          onPress={() => navigation.navigate('GetHelp')}
-        />
+        <GetHelpButton variant="dangerSurface" />
       </Card>
       <SectionHeader title="Next steps" />
       <ListCard>

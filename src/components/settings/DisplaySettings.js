@@ -11,18 +11,18 @@ import { SectionHeader } from '../common/SectionHeader';
 import { ChoiceGroup } from '../forms/ChoiceGroup';
 import { SwitchRow } from '../forms/SwitchRow';
 
-function createOptions(values, labels) {
+function zipOptions(values, labels) {
   return values.map((value, index) => ({ value, label: labels[index] }));
 }
 
-const TEXT_SCALE_OPTIONS = createOptions(TEXT_SCALES, [
+const TEXT_SCALE_OPTIONS = zipOptions(TEXT_SCALES, [
   'Small',
   'Standard',
   'Large',
   'Largest',
 ]);
-const THEME_OPTIONS = createOptions(THEME_MODES, ['System', 'Light', 'Dark']);
-const SPEECH_RATE_OPTIONS = createOptions(SPEECH_RATES, [
+const THEME_OPTIONS = zipOptions(THEME_MODES, ['System', 'Light', 'Dark']);
+const SPEECH_RATE_OPTIONS = zipOptions(SPEECH_RATES, [
   'Slow',
   'Steady',
   'Fast',

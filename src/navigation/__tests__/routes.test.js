@@ -4,7 +4,7 @@ import { MAIN_SCREENS, ONBOARDING_SCREENS } from '../routes';
 
 const SOURCE_DIRECTORY = path.join(__dirname, '../..');
 const ROUTE_NAME_PATTERN =
-  /(?:(?:navigate|popTo|push|linkTo)\(\s*'|routeName=")([A-Z]\w+)['"]/g;
+  /(?:(?:navigate|popTo|push|createLinkHandler)\(\s*'|routeName=")([A-Z]\w+)['"]/g;
 
 test('every route name in the source is registered', () => {
   const registeredNames = [

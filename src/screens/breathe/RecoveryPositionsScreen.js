@@ -4,8 +4,8 @@ import { BulletList } from '../../components/common/BulletList';
 import { Button } from '../../components/common/Button';
 import { ButtonRow } from '../../components/common/ButtonRow';
 import { Card } from '../../components/common/Card';
+import { GetHelpButton } from '../../components/common/GetHelpButton';
 import { Screen } from '../../components/common/Screen';
-import { RouteButton } from '../../components/help/RouteButton';
 import { RecoveryPicture } from '../../components/illustrations/figures/RecoveryPicture';
 import {
   RECOVERY_GUIDANCE,
@@ -35,12 +35,7 @@ export function RecoveryPositionsScreen({ navigation }) {
               icon="weather-windy"
               onPress={() => navigation.navigate('RescueBreathing')}
             />
-            <RouteButton
-              routeName="GetHelp"
-              label="Get help"
-              icon="lifebuoy"
-              variant="dangerTonal"
-            />
+            <GetHelpButton />
           </ButtonRow>
         </ThemeScope>
       }

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { Screen } from '../../components/common/Screen';
 import { ArticleBody } from '../../components/learn/ArticleBody';
 import { ArticleFooter } from '../../components/learn/ArticleFooter';
@@ -11,8 +10,6 @@ import { formatArticleText } from '../../utils/formatArticle';
 
 /** Shows the article `articleId`. */
 export function ArticleScreen({ route }) {
-  // The cover and intro fill the viewport, so the rest waits for a second render.
-  const isFirstRender = useDeferredValue(false, true);
   const article = findArticle(route.params?.articleId);
   if (!article) {
     return <ContentNotFound />;
@@ -22,12 +19,8 @@ export function ArticleScreen({ route }) {
     <Screen title={topic.title} listenText={formatArticleText(article)}>
       <TopicCover topic={topic} />
       <ArticleIntro article={article} />
-      {!isFirstRender && (
-        <>
-          <ArticleBody body={article.body} />
-          <ArticleFooter article={article} />
-        </>
-      )}
+      <ArticleBody body={article.body} />
+      <ArticleFooter article={article} />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { AppText } from '../../components/common/AppText';
 import { BulletList } from '../../components/common/BulletList';
-import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
+import { GetHelpButton } from '../../components/common/GetHelpButton';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { SectionHeader } from '../../components/common/SectionHeader';
@@ -22,7 +22,7 @@ const TOPIC_SCENE_IDS = {
 };
 
 /** One of a device's `topics`. */
-export function InhalerTopicScreen({ navigation, route }) {
+export function InhalerTopicScreen({ route }) {
   const { deviceId, topicId } = route.params ?? {};
   const device = findInhalerDevice(deviceId);
   const topic = device?.topics[topicId];
@@ -37,16 +37,7 @@ export function InhalerTopicScreen({ navigation, route }) {
         ...topic.items,
         COACH_ENDING.title,
       ])}
-      footer={
-        topicId === 'safety' && (
-          <Button
-            label="Get help"
-            icon="lifebuoy"
-            variant="dangerTonal"
-            onPress={() => navigation.navigate('GetHelp')}
-          />
-        )
-      }
+      footer={topicId === 'safety' && <GetHelpButton />}
     >
       <InhalerDrawing deviceId={deviceId} sceneId={TOPIC_SCENE_IDS[topicId]} />
       {topicId === 'mistakes' && (

@@ -5,6 +5,7 @@ import { ListCard } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
 import { ListRow } from '../../components/common/ListRow';
 import { QueryView } from '../../components/common/QueryView';
+import { RouteButton } from '../../components/common/RouteButton';
 import { Screen } from '../../components/common/Screen';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { AdviceDisclaimer } from '../../components/help/AdviceDisclaimer';
@@ -12,7 +13,6 @@ import {
   ClinicianCallButton,
   EmergencyCallButton,
 } from '../../components/help/CallButtons';
-import { RouteButton } from '../../components/help/RouteButton';
 import { ZONE_DESCRIPTIONS, ZONE_LABELS } from '../../content/checkIn';
 import { isActionPlanEmpty } from '../../domain/actionPlan';
 import { ZONES } from '../../domain/checkIns';

@@ -4,11 +4,11 @@ import { ListCard } from '../../components/common/Card';
 import { ClinicianReminder } from '../../components/common/ClinicianReminder';
 import { EmptyState } from '../../components/common/EmptyState';
 import { QueryView } from '../../components/common/QueryView';
+import { RouteButton } from '../../components/common/RouteButton';
 import { Screen } from '../../components/common/Screen';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { ExacerbationCounts } from '../../components/exacerbations/ExacerbationCounts';
 import { ExacerbationRow } from '../../components/exacerbations/ExacerbationRow';
-import { RouteButton } from '../../components/help/RouteButton';
 import { EXACERBATION_DEFINITION } from '../../content/exacerbations';
 import {
   countExacerbations,

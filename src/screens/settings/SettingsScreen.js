@@ -27,7 +27,7 @@ export function SettingsScreen({ navigation }) {
   const { lastBackupAt } = usePreferences();
   const [savePreferences] = useSavePreferencesMutation();
   const recordAction = useRecordAction();
-  const linkTo = routeName => () => navigation.navigate(routeName);
+  const createLinkHandler = routeName => () => navigation.navigate(routeName);
   const lastBackupText = lastBackupAt
     ? `Last backup: ${formatFullDate(getLocalDate(lastBackupAt))}`
     : 'No backup yet';
@@ -52,14 +52,14 @@ export function SettingsScreen({ navigation }) {
                 icon="account-outline"
                 title="Name"
                 subtitle={profile.displayName ?? 'Not set'}
-                onPress={linkTo('NameForm')}
+                onPress={createLinkHandler('NameForm')}
               />
               <ListRow
                 icon="map-marker-outline"
                 tone="blue"
                 title="ZIP and location"
                 subtitle={formatLocation(profile)}
-                onPress={linkTo('AirLocation')}
+                onPress={createLinkHandler('AirLocation')}
               />
             </ListCard>
           </>
@@ -72,25 +72,25 @@ export function SettingsScreen({ navigation }) {
           tone="violet"
           title="Export PDF"
           subtitle="Your last 30 days"
-          onPress={linkTo('SummaryPreview')}
+          onPress={createLinkHandler('SummaryPreview')}
         />
         <ListRow
           icon="content-save-outline"
           title="Save a backup"
           subtitle={lastBackupText}
-          onPress={linkTo('SaveBackup')}
+          onPress={createLinkHandler('SaveBackup')}
         />
         <ListRow
           icon="backup-restore"
           tone="blue"
           title="Restore a backup"
-          onPress={linkTo('RestoreBackup')}
+          onPress={createLinkHandler('RestoreBackup')}
         />
         <ListRow
           icon="trash-can-outline"
           tone="red"
           title="Delete all data"
-          onPress={linkTo('DeleteData')}
+          onPress={createLinkHandler('DeleteData')}
         />
       </ListCard>
       <SectionHeader title="Meadowlark" />
@@ -106,7 +106,7 @@ export function SettingsScreen({ navigation }) {
           icon="information-outline"
           title="About"
           subtitle="Privacy, sources and credits"
-          onPress={linkTo('About')}
+          onPress={createLinkHandler('About')}
         />
       </ListCard>
     </Screen>

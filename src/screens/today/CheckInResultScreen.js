@@ -5,13 +5,14 @@ import { ZonePanel } from '../../components/checkIn/ZonePanel';
 import { Button } from '../../components/common/Button';
 import { ButtonRow } from '../../components/common/ButtonRow';
 import { EmptyState } from '../../components/common/EmptyState';
+import { GetHelpButton } from '../../components/common/GetHelpButton';
 import { ListRow } from '../../components/common/ListRow';
 import { QueryView } from '../../components/common/QueryView';
+import { RouteButton } from '../../components/common/RouteButton';
 import { Screen } from '../../components/common/Screen';
 import { SectionHeader } from '../../components/common/SectionHeader';
 import { AdviceDisclaimer } from '../../components/help/AdviceDisclaimer';
 import { ClinicianCallButton } from '../../components/help/CallButtons';
-import { RouteButton } from '../../components/help/RouteButton';
 import { ZONE_LABELS } from '../../content/checkIn';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useEmergencyNumber } from '../../hooks/useEmergencyNumber';
@@ -52,7 +53,7 @@ function CheckInResult({ checkIn, isJustSaved, onDone }) {
       <ZoneStepsCard zone={zone} />
       {checkIn.peakZone !== 'green' && <ClinicianCallButton />}
       <ButtonRow>
-        <RouteButton routeName="GetHelp" label="Get help" icon="lifebuoy" />
+        <GetHelpButton variant="tonal" />
         <RouteButton
           routeName="RescueBreathing"
           label="Breathe"
@@ -109,7 +110,7 @@ export function CheckInResultScreen({ navigation, route }) {
           </EmptyState>
         )}
       </QueryView>
-      <RouteButton routeName="GetHelp" label="Get help" icon="lifebuoy" />
+      <GetHelpButton variant="tonal" />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { AirQualityChip } from '../../components/airQuality/AirQualityChip';
 import { BaselineChangeCard } from '../../components/baseline/BaselineChangeCard';
 import { CheckInCard } from '../../components/checkIn/CheckInCard';
 import { BannerScreen } from '../../components/common/BannerScreen';
-import { Button } from '../../components/common/Button';
+import { GetHelpButton } from '../../components/common/GetHelpButton';
 import { Tip } from '../../components/common/Tip';
 import { TodayClinicianReminder } from '../../components/help/TodayClinicianReminder';
 import { SmokeFreeCard } from '../../components/quit/SmokeFreeCard';
@@ -16,17 +16,12 @@ import { TodayDoses } from '../../components/today/TodayDoses';
 import { QuickLogLinks } from '../../components/trackers/QuickLogLinks';
 import { useAppTheme } from '../../context/ThemeContext';
 
-export function TodayScreen({ navigation }) {
+export function TodayScreen() {
   const { isLargeText } = useAppTheme();
   return (
     <BannerScreen banner={<TodayBanner />}>
       <RescueButton />
-      <Button
-        label="Get help"
-        icon="lifebuoy"
-        variant="dangerTonal"
-        onPress={() => navigation.navigate('GetHelp')}
-      />
+      <GetHelpButton />
       <TodayClinicianReminder />
       <CheckInCard />
       <BaselineChangeCard />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../common/Button';
+import { Button } from './Button';
 
 /**
  * Opens `routeName` of the root stack. It renders nothing while that route does not exist, as
