@@ -1,22 +1,11 @@
 import { Path } from 'react-native-svg';
 import { useAppTheme } from '../../context/ThemeContext';
 import { splitAtGaps } from '../../domain/charts';
+import { createMarkerPath } from './createMarkerPath';
 
 function createLinePath(points, getPosition) {
   return splitAtGaps(points)
     .map(segment => `M${segment.map(getPosition).join('L')}`)
-    .join('');
-}
-
-// One path for all markers costs one native view, where a Circle each would cost dozens.
-function createMarkerPath(points, getPosition, radius) {
-  const arc = `a${radius},${radius} 0 1 0`;
-  return points
-    .map(getPosition)
-    .map(
-      ([x, y]) =>
-        `M${x - radius},${y}${arc} ${2 * radius},0${arc} ${-2 * radius},0Z`,
-    )
     .join('');
 }
 
@@ -35,7 +24,7 @@ export function ChartSeries({
     return (
       markedPoints.length > 0 && (
         <Path
-          d={createMarkerPath(markedPoints, getPosition, markerRadius)}
+          d={createMarkerPath(markedPoints.map(getPosition), markerRadius)}
           fill={isHollow ? colors.surface : markerColor}
           stroke={markerColor}
           strokeWidth={markerRadius / 2}

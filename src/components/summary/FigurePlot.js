@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line, Rect } from 'react-native-svg';
+import Svg, { Line, Path, Rect } from 'react-native-svg';
 import { SPACING } from '../../config/layout';
 import { SPUTUM_SWATCHES } from '../../content/sputum';
 import { useAppTheme } from '../../context/ThemeContext';
+import { groupBy } from '../../domain/collections';
+import { createMarkerPath } from '../charts/createMarkerPath';
 import { AppText } from '../common/AppText';
 
 const MARK_WIDTH_RATIO = 0.72;
@@ -62,16 +64,19 @@ export function FigurePlot({
             fill={colors.primary}
           />
         ))}
-        {points.map(({ x, y, category }) => (
-          <Circle
-            key={x + category}
-            cx={x}
-            cy={y}
-            r={Math.min(markWidth / 2, MAX_POINT_RADIUS)}
-            strokeWidth={1.2}
-            {...getPointColors(category, theme)}
-          />
-        ))}
+        {[...groupBy(points, point => point.category)].map(
+          ([category, categoryPoints]) => (
+            <Path
+              key={category}
+              d={createMarkerPath(
+                categoryPoints.map(({ x, y }) => [x, y]),
+                Math.min(markWidth / 2, MAX_POINT_RADIUS),
+              )}
+              strokeWidth={1.2}
+              {...getPointColors(category, theme)}
+            />
+          ),
+        )}
       </Svg>
     </View>
   );
