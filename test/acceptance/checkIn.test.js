@@ -51,6 +51,13 @@ describe('questions', () => {
     expect(screen.getAllByRole('radio', { checked: false })).toHaveLength(11);
   });
 
+  test('returns to the previous question on Android Back', async () => {
+    await openCheckIn();
+    await pressControl('radio', '3, Moderate');
+    await runAndSettle(services.backButton.pressBack);
+    expect(screen.getByRole('radio', { name: '3, Moderate' })).toBeChecked();
+  });
+
   test('ignores a second tap before the step advances', async () => {
     await openCheckIn();
     await pressWithoutDelay('3, Moderate');

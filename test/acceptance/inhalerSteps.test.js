@@ -40,6 +40,13 @@ function expectRemainingSeconds(seconds) {
 }
 
 describe('navigation', () => {
+  it('returns to the previous step on Android Back', async () => {
+    const { steps } = findInhalerDevice('diskus');
+    const { backButton } = await renderStep('diskus', steps[2].id);
+    await runAndSettle(backButton.pressBack);
+    expectHeading(steps[1].title);
+  });
+
   it.each(INHALER_DEVICES)(
     'renders every step of $id, then the ending',
     async ({ id, steps }) => {

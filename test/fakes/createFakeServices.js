@@ -7,6 +7,7 @@ import { createFakeSettingsStorage } from './createFakeSettingsStorage';
 import {
   createFakeAccessibility,
   createFakeAppState,
+  createFakeBackButton,
   createFakeHaptics,
   createFakeKeepAwake,
   createFakeLauncher,
@@ -37,6 +38,7 @@ export function createFakeServices({
   return {
     accessibility: createFakeAccessibility(isReducedMotion),
     appState: createFakeAppState(),
+    backButton: createFakeBackButton(),
     camera: createFakeCamera(cameraStatus),
     clock,
     config: {

@@ -29,6 +29,16 @@ export function createFakeAppState() {
   };
 }
 
+export function createFakeBackButton() {
+  const presses = createEmitter();
+  return {
+    /** While subscribed, Android's Back calls `listener` and does not close the screen. */
+    subscribeToPress: presses.addListener,
+
+    pressBack: presses.emitEvent,
+  };
+}
+
 export function createFakeHaptics() {
   const patterns = [];
   return {

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { CHECK_IN_QUESTIONS } from '../../content/checkIn';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useToday } from '../../hooks/useNow';
 import { formatDate } from '../../utils/formatDate';
 import { AppText } from '../common/AppText';
@@ -30,6 +31,7 @@ export function QuestionStep({
   const optionsText = isKeypad
     ? '0 is none, 10 is the worst'
     : options.map(option => option.label).join(', ');
+  useBackButton(onBack);
   useAnnouncement(`${position}. ${prompt}`);
 
   return (

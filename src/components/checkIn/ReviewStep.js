@@ -1,5 +1,6 @@
 import { isZoneLowered } from '../../domain/checkIns';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useToday } from '../../hooks/useNow';
 import { formatAnswers } from '../../utils/formatCheckIn';
 import { AppText } from '../common/AppText';
@@ -37,6 +38,7 @@ export function ReviewStep({
   ...formScreenProps
 }) {
   const today = useToday();
+  useBackButton(onBack);
   useAnnouncement(HEADING);
   return (
     <FormScreen

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { COACH_ENDING } from '../../content/inhalers/coach';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useNarration } from '../../hooks/useNarration';
@@ -26,6 +27,7 @@ export function StepPlayer({ device, isNarrated, onMute }) {
     ? COACH_ENDING
     : device.steps[stepIndex];
   const spokenText = formatSpokenLines([title, text]);
+  useBackButton(stepIndex > 0 ? () => goToStep(stepIndex - 1) : null);
   useKeepAwake(!isEnding);
   useNarration(isNarrated ? spokenText : null);
   useAnnouncement(isNarrated ? null : spokenText);

@@ -1,6 +1,7 @@
 import { createDatabase } from '../../database/createDatabase';
 import { accessibility } from './accessibility';
 import { appState } from './appState';
+import { backButton } from './backButton';
 import { camera } from './camera';
 import { createClock } from './createClock';
 import { createConfig } from './createConfig';
@@ -29,6 +30,7 @@ export function createNativeServices({ onBackgroundReminderEvent }) {
   return {
     accessibility,
     appState,
+    backButton,
     camera,
     clock: createClock(appState),
     config: createConfig(),

@@ -1,6 +1,7 @@
 import {
   AccessibilityInfo,
   AppState,
+  BackHandler,
   DeviceEventEmitter,
   Linking,
   Platform,
@@ -9,6 +10,7 @@ import {
 import { readProjectText } from '../../../../test/native/projectFiles';
 import { accessibility } from '../accessibility';
 import { appState } from '../appState';
+import { backButton } from '../backButton';
 import { launcher } from '../launcher';
 import { links } from '../links';
 
@@ -148,4 +150,13 @@ describe('launcher on iOS', () => {
 
     expect(listener).toHaveBeenCalledTimes(2);
   });
+});
+
+test('backButton consumes the press that it reports', () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  backButton.subscribeToPress(listener);
+  const [eventName, handlePress] = addEventListener.mock.lastCall;
+
+  expect([eventName, handlePress()]).toEqual(['hardwareBackPress', true]);
+  expect(listener).toHaveBeenCalled();
 });
