@@ -4,6 +4,10 @@ const sessionTable = defineTable('breathingSessions', {
   booleanColumns: ['completed', 'isRescue'],
 });
 
+export function getBreathingSession(database, sessionId) {
+  return sessionTable.selectRecord(database, 'WHERE id = ?', [sessionId]);
+}
+
 /** Oldest first. */
 export function listBreathingSessionsByDateRange(
   database,

@@ -33,3 +33,8 @@ export function createPastTimeCheck(now, entry) {
     ['localTime'],
   );
 }
+
+/** The schema of a form that edits only the date and time of the stored `entry`. */
+export function createEntryTimeSchema(now, entry) {
+  return v.pipe(v.object(ENTRY_TIME_ENTRIES), createPastTimeCheck(now, entry));
+}

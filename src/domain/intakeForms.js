@@ -2,6 +2,7 @@
 import * as v from 'valibot';
 import { countDaysBetween, getInstant } from './dates';
 import {
+  createEntryTimeSchema,
   createPastTimeCheck,
   ENTRY_TIME_ENTRIES,
   getEntryTime,
@@ -41,8 +42,7 @@ export function createDoseSchema(dose, now) {
 /** The output is the use at its corrected time. */
 export function createUseSchema(use, now) {
   return v.pipe(
-    v.object(ENTRY_TIME_ENTRIES),
-    createPastTimeCheck(now, use),
+    createEntryTimeSchema(now, use),
     v.transform(values => ({
       ...use,
       ...values,

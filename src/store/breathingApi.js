@@ -1,16 +1,23 @@
 import {
   deleteBreathingSession,
+  getBreathingSession,
   listRecentBreathingSessions,
   saveBreathingSession,
 } from '../database/breathingRepository';
 import { baseApi } from './baseApi';
 
 export const {
+  useGetBreathingSessionQuery,
   useListRecentBreathingSessionsQuery,
   useSaveBreathingSessionMutation,
   useDeleteBreathingSessionMutation,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
+    getBreathingSession: build.query({
+      query: sessionId => services =>
+        getBreathingSession(services.database, sessionId),
+      providesTags: ['BreathingSession'],
+    }),
     listRecentBreathingSessions: build.query({
       query: limit => services =>
         listRecentBreathingSessions(services.database, limit),

@@ -13,6 +13,7 @@ import { createTestServices } from '../createTestServices';
 import { buildBreathingSession } from '../factories/breathingSessions';
 import {
   advanceTimers,
+  pickValue,
   pressButton,
   pressControl,
   renderApp,
@@ -148,6 +149,22 @@ describe('techniques', () => {
 describe('recent sessions', () => {
   const session = buildBreathingSession('2027-03-01T08:00');
 
+  async function deleteSession() {
+    await pressButton(/Yesterday/);
+    await pressButton('Delete this session');
+    await pressButton('Delete');
+  }
+
+  test('back-dates a session', async () => {
+    const services = await renderTabWithSessions([session]);
+    await pressButton(/Yesterday/);
+    await pickValue('Date', '2027-02-27');
+    await pressButton('Save');
+    expect(await listStoredSessions(services)).toEqual([
+      { ...buildBreathingSession('2027-02-27T08:00'), id: session.id },
+    ]);
+  });
+
   test('lists a session on return from the player', async () => {
     await renderApp({ route: 'Breathe' });
     await pressButton('Try pursed-lip breathing');
@@ -162,13 +179,13 @@ describe('recent sessions', () => {
 
   test('deletes a session', async () => {
     const services = await renderTabWithSessions([session]);
-    await pressButton(/^Delete Pursed-lip breathing, Yesterday/);
+    await deleteSession();
     expect(await listStoredSessions(services)).toEqual([]);
   });
 
   test('restores a deleted session on Undo', async () => {
     const services = await renderTabWithSessions([session]);
-    await pressButton(/^Delete /);
+    await deleteSession();
     await pressButton('Undo');
     expect(await listStoredSessions(services)).toEqual([session]);
   });

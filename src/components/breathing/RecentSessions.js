@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useDeleteSession } from '../../hooks/useDeleteSession';
 import { useListRecentBreathingSessionsQuery } from '../../store/breathingApi';
 import { Button } from '../common/Button';
 import { ListCard } from '../common/Card';
@@ -26,7 +25,6 @@ export function RecentSessions() {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   // The extra row shows whether older sessions exist.
   const query = useListRecentBreathingSessionsQuery(visibleCount + 1);
-  const deleteSession = useDeleteSession();
 
   function renderSessions(sessions) {
     if (sessions.length === 0) {
@@ -36,11 +34,7 @@ export function RecentSessions() {
       <>
         <ListCard>
           {sessions.slice(0, visibleCount).map(session => (
-            <SessionRow
-              key={session.id}
-              session={session}
-              onDelete={() => deleteSession(session)}
-            />
+            <SessionRow key={session.id} session={session} />
           ))}
         </ListCard>
         {sessions.length > visibleCount && (

@@ -1,28 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import { getTechnique } from '../../content/techniques';
 import { useEntryTimeFormatter } from '../../hooks/useEntryTimeFormatter';
 import {
   formatSessionResult,
   formatSessionTitle,
 } from '../../utils/formatBreathing';
 import { AppText } from '../common/AppText';
-import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 
-export function SessionRow({ session, onDelete }) {
+/** A breathing session in a list. It opens the session's form. */
+export function SessionRow({ session }) {
+  const navigation = useNavigation();
   const formatEntryTime = useEntryTimeFormatter();
-  const title = formatSessionTitle(session);
-  const timeText = formatEntryTime(session);
+  const { icon, tone } = getTechnique(session.technique);
   const resultText = formatSessionResult(session);
   return (
     <ListRow
-      title={title}
-      subtitle={timeText}
-      trailing={
-        <IconButton
-          icon="trash-can-outline"
-          tone="neutral"
-          label={`Delete ${title}, ${timeText}`}
-          onPress={onDelete}
-        />
+      icon={icon}
+      tone={tone}
+      title={formatSessionTitle(session)}
+      subtitle={formatEntryTime(session)}
+      onPress={() =>
+        navigation.navigate('SessionForm', { sessionId: session.id })
       }
     >
       <AppText variant="secondary">

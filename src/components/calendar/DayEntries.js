@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { getAppointmentTime } from '../../domain/appointments';
-import { useDeleteSession } from '../../hooks/useDeleteSession';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { SessionRow } from '../breathing/SessionRow';
 import { AppText } from '../common/AppText';
@@ -13,11 +12,10 @@ import { DayCheckInRow } from './DayCheckInRow';
 import { DayMedications } from './DayMedications';
 import { DaySection } from './DaySection';
 
-/** Everything on one calendar day. A session can be deleted, and other rows open their screen. */
+/** Everything on one calendar day. Each row opens the screen that changes it. */
 export const DayEntries = memo(function DayEntriesView({ day, today }) {
   const navigation = useNavigation();
   const formatTime = useTimeFormatter();
-  const deleteSession = useDeleteSession();
   const isFuture = day.localDate > today;
   return (
     <>
@@ -70,11 +68,7 @@ export const DayEntries = memo(function DayEntriesView({ day, today }) {
       <DayMedications day={day} today={today} />
       <DaySection title="Breathe & Move">
         {day.sessions.map(session => (
-          <SessionRow
-            key={session.id}
-            session={session}
-            onDelete={() => deleteSession(session)}
-          />
+          <SessionRow key={session.id} session={session} />
         ))}
       </DaySection>
     </>

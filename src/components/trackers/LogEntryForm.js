@@ -12,8 +12,8 @@ import { FormScreen } from '../forms/FormScreen';
 import { ScrollViewRefContext } from './ScrollTarget';
 
 /**
- * The form around a reading or a sputum entry: the fields in `children`, then its date and time,
- * with saving, deleting and Undo.
+ * The form around a reading, a sputum entry or a session: the fields in `children`, then its date
+ * and time, with saving, deleting and Undo.
  * @param entry the stored record; undefined for a new one
  * @param saveEntry a mutation trigger that takes the record
  * @param deleteEntry a mutation trigger that takes its id

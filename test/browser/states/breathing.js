@@ -47,11 +47,11 @@ module.exports = [
     query: { screen: 'Breathe', scenario: 'empty' },
   },
   {
-    name: 'breathing-tab-deleted',
+    name: 'breathing-session-form',
     query: { screen: 'Breathe' },
     prepare: page =>
       page
-        .getByRole('button', { name: /^Delete / })
+        .getByRole('button', { name: /breaths in/ })
         .first()
         .click(),
   },
