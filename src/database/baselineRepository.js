@@ -74,3 +74,12 @@ export function saveBaselineCheckpoint(database, checkpoint) {
     await checkpointTable.insertRecords(transaction, [checkpoint]);
   });
 }
+
+/** Deletes the checkpoints that depend on the rows of `tableName` whose `column` has `value`. */
+export function invalidateCheckpoints(transaction, tableName, column, value) {
+  return transaction.runStatement(
+    `DELETE FROM baselineCheckpoints
+     WHERE localDate > (SELECT min(localDate) FROM ${tableName} WHERE ${column} = ?)`,
+    [value],
+  );
+}

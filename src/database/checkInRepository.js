@@ -1,6 +1,6 @@
-import { defineTable } from './defineTable';
+import { defineSampleTable } from './defineSampleTable';
 
-const checkInTable = defineTable('checkIns', { keyColumn: 'localDate' });
+const checkInTable = defineSampleTable('checkIns', { keyColumn: 'localDate' });
 
 /** Oldest first. */
 export function listCheckInsByDateRange(database, { startDate, endDate }) {
@@ -25,6 +25,8 @@ export function replaceCheckIns(database, { localDates, checkIns }) {
     for (const localDate of localDates) {
       await checkInTable.deleteRecord(transaction, localDate);
     }
-    await insertCheckIns(transaction, checkIns);
+    for (const checkIn of checkIns) {
+      await checkInTable.upsertRecord(transaction, checkIn);
+    }
   });
 }

@@ -1,11 +1,11 @@
-import { defineTable } from './defineTable';
+import { defineSampleTable } from './defineSampleTable';
 
 // `takenAt` has a resolution of one minute, so `rowid` orders the entries within a minute.
 export const NEWEST_FIRST = 'ORDER BY takenAt DESC, rowid DESC';
 
-/** Extends defineTable for a table whose records have an indexed `takenAt` and `localDate`. */
+/** Extends defineSampleTable for a table whose records have an indexed `takenAt` and `localDate`. */
 export function defineLogTable(tableName, options) {
-  const table = defineTable(tableName, options);
+  const table = defineSampleTable(tableName, options);
   return {
     ...table,
 

@@ -1,3 +1,4 @@
+import { invalidateCheckpoints } from './baselineRepository';
 import { defineTable } from './defineTable';
 
 const medicationTable = defineTable('medications', {
@@ -17,12 +18,23 @@ export function getMedication(database, id) {
   return medicationTable.selectRecord(database, 'WHERE id = ?', [id]);
 }
 
-/** `deleteMedication` also deletes the medication's doses and uses. */
 export const {
   upsertRecord: upsertMedication,
   updateRecord: updateMedication,
-  deleteRecord: deleteMedication,
 } = medicationTable;
+
+/** Also deletes the medication's doses and uses. */
+export function deleteMedication(database, id) {
+  return database.runTransaction(async transaction => {
+    await invalidateCheckpoints(
+      transaction,
+      'medicationUses',
+      'medicationId',
+      id,
+    );
+    await medicationTable.deleteRecord(transaction, id);
+  });
+}
 
 export function listMedicationsStoredBefore(database, localDate) {
   return medicationTable.selectRecords(

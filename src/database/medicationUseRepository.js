@@ -1,6 +1,6 @@
-import { defineTable } from './defineTable';
+import { defineSampleTable } from './defineSampleTable';
 
-const medicationUseTable = defineTable('medicationUses', {
+const medicationUseTable = defineSampleTable('medicationUses', {
   booleanColumns: ['isRescue'],
 });
 

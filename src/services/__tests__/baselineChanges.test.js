@@ -5,8 +5,13 @@ import {
   RESCUE_INHALER,
 } from '../../../test/factories/medications';
 import { createReading } from '../../../test/factories/trackers';
+import { replaceCheckIns } from '../../database/checkInRepository';
 import { insertUses } from '../../database/medicationUseRepository';
-import { insertReadings } from '../../database/readingRepository';
+import {
+  deleteReading,
+  insertReadings,
+  saveReading,
+} from '../../database/readingRepository';
 import { getInstant, getTrailingRange, listDates } from '../../domain/dates';
 import { listBaselineChanges, syncBaselineChanges } from '../baselineChanges';
 
@@ -144,4 +149,39 @@ test('listBaselineChanges lists each day of a change inside the range', async ()
     '2027-02-28',
     '2027-03-01',
   ]);
+});
+
+describe('an edit before the checkpoint', () => {
+  const dates = listDates(getTrailingRange(TODAY, 60));
+  const createReadings = (localDates, spo2) =>
+    localDates.map(localDate => createReading(`${localDate}T08:00`, { spo2 }));
+  // The change starts on the 16th day, and needs all 7 readings of that day's window.
+  const readings = [
+    ...createReadings(dates.slice(0, 7), 95),
+    ...createReadings(dates.slice(15), 90),
+  ];
+
+  test('ends a change when a reading is deleted', async () => {
+    await insertReadings(services.database, readings);
+    expect(await syncBaselineChanges(services, TODAY)).toHaveLength(1);
+    await deleteReading(services.database, readings[0].id);
+    expect(await syncBaselineChanges(services, TODAY)).toEqual([]);
+  });
+
+  test('starts a change when a reading is back-dated', async () => {
+    await insertReadings(services.database, readings.slice(1));
+    expect(await syncBaselineChanges(services, TODAY)).toEqual([]);
+    await saveReading(services.database, readings[0]);
+    expect(await syncBaselineChanges(services, TODAY)).toHaveLength(1);
+  });
+
+  test('ends a change when check-ins are deleted', async () => {
+    await addDailyCheckIns(services, LASTING_CHANGE.slice(0, 60), TODAY);
+    expect(await syncBaselineChanges(services, TODAY)).toHaveLength(1);
+    await replaceCheckIns(services.database, {
+      localDates: dates.slice(0, 14),
+      checkIns: [],
+    });
+    expect(await syncBaselineChanges(services, TODAY)).toEqual([]);
+  });
 });
