@@ -3,7 +3,7 @@ import { requestResource } from './httpClient';
 import { parseOpenFoodFactsResponse } from './parseOpenFoodFactsResponse';
 
 const FIELDS =
-  'code,product_name,product_name_en,brands,nutriments,nutrition_data_per,serving_size,serving_quantity';
+  'code,product_name,product_name_en,brands,nutriments,nutrition_data_per,serving_size,serving_quantity,quantity';
 
 function formatUserAgent(contact) {
   const appIdentifier = `Meadowlark/${packageJson.version}`;

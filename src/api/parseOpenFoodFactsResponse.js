@@ -29,6 +29,7 @@ const foundBodySchema = v.object({
     nutrition_data_per: optionalTextSchema,
     serving_size: optionalTextSchema,
     serving_quantity: amountSchema,
+    quantity: optionalTextSchema,
   }),
 });
 const notFoundBodySchema = v.object({ status: v.picklist([0, '0']) });
@@ -81,12 +82,13 @@ function readNutrition({ nutriments, serving_quantity: servingQuantity }) {
   };
 }
 
-/** The `_100g` keys of a drink hold its values per 100 ml. */
+/** The `_100g` keys of a drink hold its values per 100 ml. `quantity` is the package size. */
 function getBasisUnit(product) {
-  const servingSize = product.serving_size ?? '';
-  const isServedByVolume =
-    VOLUME_PATTERN.test(servingSize) && !MASS_PATTERN.test(servingSize);
-  return product.nutrition_data_per === '100ml' || isServedByVolume
+  const sizeText = [product.serving_size, product.quantity].find(
+    text => VOLUME_PATTERN.test(text) || MASS_PATTERN.test(text),
+  );
+  const isMeasuredByVolume = Boolean(sizeText) && !MASS_PATTERN.test(sizeText);
+  return product.nutrition_data_per === '100ml' || isMeasuredByVolume
     ? 'ml'
     : 'g';
 }

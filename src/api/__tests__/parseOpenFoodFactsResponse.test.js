@@ -110,6 +110,16 @@ test.each([
     { basisUnit: 'ml' },
   ],
   [
+    'uses ml for a package given by volume',
+    { serving_size: '1 glass', quantity: '1,5 L' },
+    { basisUnit: 'ml' },
+  ],
+  [
+    'prefers the unit of the serving to that of the package',
+    { serving_size: '15 g', quantity: '500 ml' },
+    { basisUnit: 'g' },
+  ],
+  [
     'uses g for a serving that also has a mass',
     { serving_size: '30 g with 125 ml milk' },
     { basisUnit: 'g' },

@@ -29,7 +29,7 @@ function saveTypedName(barcode, lookupStatus) {
 test('requests API v2 with a field filter', async () => {
   await lookUpFoodProduct(services, BARCODE);
   expect(providers.requests[0].url).toBe(
-    `http://localhost/providers/normal/api/v2/product/${BARCODE}.json?fields=code,product_name,product_name_en,brands,nutriments,nutrition_data_per,serving_size,serving_quantity`,
+    `http://localhost/providers/normal/api/v2/product/${BARCODE}.json?fields=code,product_name,product_name_en,brands,nutriments,nutrition_data_per,serving_size,serving_quantity,quantity`,
   );
 });
 
