@@ -66,7 +66,7 @@ test('a full day of use sends only the ZIP, rounded coordinates, the key and bar
   const { requests } = providers;
   expect([...new Set(requests.map(({ url }) => url))]).toEqual([
     `${AIR_NOW_URL}&zipCode=02134&API_KEY=test-key`,
-    `${ORIGIN}/api/v2/product/0034000470693.json?fields=code,product_name,product_name_en,brands,nutriments,nutrition_data_per,serving_size,serving_quantity`,
+    `${ORIGIN}/api/v2/product/0034000470693.json?fields=code,product_name,product_name_en,brands,nutriments,nutrition_data_per,serving_size,serving_quantity,quantity`,
     `${AIR_NOW_URL}&latitude=42.35&longitude=-71.13&API_KEY=test-key`,
   ]);
   for (const { method, body, credentials, headers } of requests) {

@@ -32,9 +32,9 @@ function ToolLinks({ navigation }) {
   const { isCompact } = useAppTheme();
   const ToolGroup = isCompact ? ListCard : Grid;
   const ToolLink = isCompact ? ListRow : Tile;
-  const summaries = useToolSummaries();
+  const getSummary = useToolSummaries();
   const getLinkProps = routeName => ({
-    subtitle: summaries[routeName],
+    subtitle: getSummary(routeName),
     onPress: () => navigation.navigate(routeName),
   });
   return (
