@@ -1,5 +1,5 @@
-import { insertAppointments } from '../../src/database/appointmentRepository';
 import { addDays } from '../../src/domain/dates';
+import { insertAppointments } from './bulkInserts';
 
 const VISIT_INTERVAL_DAYS = 120;
 const LAST_VISIT_DAYS_AGO = 13;

@@ -1,5 +1,4 @@
 import { getTechnique, TECHNIQUES } from '../../src/content/techniques';
-import { insertBreathingSessions } from '../../src/database/breathingRepository';
 import {
   createRescuePlan,
   createSessionPlan,
@@ -7,6 +6,7 @@ import {
 } from '../../src/domain/breathingSession';
 import { getInstant } from '../../src/domain/dates';
 import { getTechniqueSettings } from '../../src/domain/techniqueSettings';
+import { insertBreathingSessions } from './bulkInserts';
 import { pickSample } from './sampleDays';
 
 const RESCUE_PLAN = createRescuePlan(getTechnique('pursedLip'));

@@ -1,10 +1,9 @@
 import { saveActionPlan } from '../../src/database/actionPlanRepository';
 import { saveBaselineCheckpoint } from '../../src/database/baselineRepository';
-import { insertCheckIns } from '../../src/database/checkInRepository';
 import { saveEmergencyInfo } from '../../src/database/emergencyInfoRepository';
-import { insertExacerbations } from '../../src/database/exacerbationRepository';
 import { calculateCheckInZone } from '../../src/domain/checkIns';
 import { addDays, DAY_MS } from '../../src/domain/dates';
+import { insertCheckIns, insertExacerbations } from './bulkInserts';
 import { listSampleDays, pickSample } from './sampleDays';
 
 const ANSWERS_BY_SEVERITY = [

@@ -1,6 +1,5 @@
 import { insertDoses } from '../../src/database/doseRepository';
 import { upsertMedication } from '../../src/database/medicationRepository';
-import { insertUses } from '../../src/database/medicationUseRepository';
 import { addDays, getInstant, MINUTE_MS } from '../../src/domain/dates';
 import { planDoses } from '../../src/domain/doseSchedule';
 import { isDoseOpen } from '../../src/domain/doseStatus';
@@ -11,6 +10,7 @@ import {
   FULL_REGIMEN,
   RESCUE_INHALER,
 } from '../../test/factories/medications';
+import { insertUses } from './bulkInserts';
 import { pickSample } from './sampleDays';
 
 const PAST_DOSE_STATUSES = [

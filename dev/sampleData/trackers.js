@@ -1,8 +1,7 @@
 import { saveQuitState } from '../../src/database/quitRepository';
-import { insertReadings } from '../../src/database/readingRepository';
-import { insertSputumEntries } from '../../src/database/sputumRepository';
 import { addDays, getInstant } from '../../src/domain/dates';
 import { createQuitState } from '../../src/domain/quit';
+import { insertReadings, insertSputumEntries } from './bulkInserts';
 import { pickSample } from './sampleDays';
 
 const LOW_READING_DAYS_AGO = 4;

@@ -37,10 +37,6 @@ export function listAppointmentsByDateRange(database, { startDate, endDate }) {
   );
 }
 
-export function insertAppointments(database, appointments) {
-  return appointmentTable.insertRecords(database, appointments);
-}
-
 export function deleteAppointment(database, appointmentId) {
   return appointmentTable.deleteRecord(database, appointmentId);
 }

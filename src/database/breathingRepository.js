@@ -29,10 +29,6 @@ export function listRecentBreathingSessions(database, limit) {
   );
 }
 
-export function insertBreathingSessions(database, sessions) {
-  return sessionTable.insertRecords(database, sessions);
-}
-
 export function saveBreathingSession(database, session) {
   return sessionTable.upsertRecord(database, session);
 }

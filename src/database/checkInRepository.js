@@ -17,8 +17,6 @@ export function getCheckIn(database, localDate) {
   ]);
 }
 
-export const insertCheckIns = checkInTable.insertRecords;
-
 /** Deletes the check-ins of `localDates` and inserts `checkIns`, in one transaction. */
 export function replaceCheckIns(database, { localDates, checkIns }) {
   return database.runTransaction(async transaction => {

@@ -28,6 +28,5 @@ export function getExacerbation(database, id) {
   return exacerbationTable.selectRecord(database, 'WHERE id = ?', [id]);
 }
 
-export const insertExacerbations = exacerbationTable.insertRecords;
 export const saveExacerbation = exacerbationTable.upsertRecord;
 export const deleteExacerbation = exacerbationTable.deleteRecord;

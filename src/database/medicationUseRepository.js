@@ -4,11 +4,8 @@ const medicationUseTable = defineSampleTable('medicationUses', {
   booleanColumns: ['isRescue'],
 });
 
-export const {
-  insertRecords: insertUses,
-  upsertRecord: upsertUse,
-  deleteRecord: deleteUse,
-} = medicationUseTable;
+export const { upsertRecord: upsertUse, deleteRecord: deleteUse } =
+  medicationUseTable;
 
 export function getUse(database, id) {
   return medicationUseTable.selectRecord(database, 'WHERE id = ?', [id]);

@@ -9,7 +9,6 @@ export const getReading = readingTable.selectById;
 export const getLatestReading = readingTable.selectLatest;
 export const getReadingPage = readingTable.selectPage;
 export const listReadingsByDateRange = readingTable.selectByDateRange;
-export const insertReadings = readingTable.insertRecords;
 export const saveReading = readingTable.upsertRecord;
 export const deleteReading = readingTable.deleteRecord;
 

@@ -9,7 +9,6 @@ export const getSputumEntry = sputumTable.selectById;
 export const getLatestSputumEntry = sputumTable.selectLatest;
 export const getSputumPage = sputumTable.selectPage;
 export const listSputumEntriesByDateRange = sputumTable.selectByDateRange;
-export const insertSputumEntries = sputumTable.insertRecords;
 export const saveSputumEntry = sputumTable.upsertRecord;
 export const deleteSputumEntry = sputumTable.deleteRecord;
 

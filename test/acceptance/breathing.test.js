@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { insertBreathingSessions } from '../../dev/sampleData/bulkInserts';
 import { RECOVERY_POSITIONS } from '../../src/content/recoveryPositions';
 import { TECHNIQUES } from '../../src/content/techniques';
-import { insertBreathingSessions } from '../../src/database/breathingRepository';
 import { MINUTE_MS } from '../../src/domain/dates';
 import {
   advanceSeconds,

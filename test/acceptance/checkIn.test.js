@@ -1,8 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import {
-  insertCheckIns,
-  listCheckInsByDateRange,
-} from '../../src/database/checkInRepository';
+import { insertCheckIns } from '../../dev/sampleData/bulkInserts';
+import { listCheckInsByDateRange } from '../../src/database/checkInRepository';
 import { answerQuestions, completeCheckIn } from '../checkInSteps';
 import { createTestServices } from '../createTestServices';
 import { addTestActionPlan, buildCheckIn } from '../factories/checkIns';

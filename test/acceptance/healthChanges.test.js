@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { insertCheckIns } from '../../src/database/checkInRepository';
-import { insertExacerbations } from '../../src/database/exacerbationRepository';
-import { insertReadings } from '../../src/database/readingRepository';
-import { insertSputumEntries } from '../../src/database/sputumRepository';
+import {
+  insertCheckIns,
+  insertExacerbations,
+  insertReadings,
+  insertSputumEntries,
+} from '../../dev/sampleData/bulkInserts';
 import { getTrailingRange, listDates } from '../../src/domain/dates';
 import { completeCheckIn } from '../checkInSteps';
 import { createTestServices } from '../createTestServices';

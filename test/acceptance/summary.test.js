@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { insertReadings } from '../../src/database/readingRepository';
+import { insertReadings } from '../../dev/sampleData/bulkInserts';
 import { listDates } from '../../src/domain/dates';
 import { recordDoses } from '../../src/services/intakes';
 import { listDoses } from '../../src/services/listDoses';

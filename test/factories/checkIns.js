@@ -1,5 +1,5 @@
+import { insertCheckIns } from '../../dev/sampleData/bulkInserts';
 import { saveActionPlan } from '../../src/database/actionPlanRepository';
-import { insertCheckIns } from '../../src/database/checkInRepository';
 import { calculateCheckInZone } from '../../src/domain/checkIns';
 import { getTrailingRange, listDates } from '../../src/domain/dates';
 

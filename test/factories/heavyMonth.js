@@ -1,3 +1,7 @@
+import {
+  insertReadings,
+  insertSputumEntries,
+} from '../../dev/sampleData/bulkInserts';
 import { SUGGESTED_QUESTIONS } from '../../src/content/suggestedQuestions';
 import { SYMPTOM_LABELS } from '../../src/content/symptoms';
 import {
@@ -9,11 +13,7 @@ import {
   replaceCheckIns,
 } from '../../src/database/checkInRepository';
 import { updateProfile } from '../../src/database/profileRepository';
-import {
-  insertReadings,
-  listReadingsByDateRange,
-} from '../../src/database/readingRepository';
-import { insertSputumEntries } from '../../src/database/sputumRepository';
+import { listReadingsByDateRange } from '../../src/database/readingRepository';
 import { calculateCheckInZone } from '../../src/domain/checkIns';
 import {
   getInstant,

@@ -1,6 +1,8 @@
-import { insertAppointments } from '../../src/database/appointmentRepository';
-import { insertCheckIns } from '../../src/database/checkInRepository';
-import { insertExacerbations } from '../../src/database/exacerbationRepository';
+import {
+  insertAppointments,
+  insertCheckIns,
+  insertExacerbations,
+} from '../../dev/sampleData/bulkInserts';
 import { createTrackerServices } from './trackers';
 
 export function buildQuestion(text, isAsked = false) {

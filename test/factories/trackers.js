@@ -1,6 +1,8 @@
+import {
+  insertReadings,
+  insertSputumEntries,
+} from '../../dev/sampleData/bulkInserts';
 import { saveQuitState } from '../../src/database/quitRepository';
-import { insertReadings } from '../../src/database/readingRepository';
-import { insertSputumEntries } from '../../src/database/sputumRepository';
 import { createQuitState } from '../../src/domain/quit';
 import { createTestServices, parseInstant } from '../createTestServices';
 

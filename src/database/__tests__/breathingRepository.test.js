@@ -1,7 +1,7 @@
+import { insertBreathingSessions } from '../../../dev/sampleData/bulkInserts';
 import { createTestServices } from '../../../test/createTestServices';
 import { buildBreathingSession } from '../../../test/factories/breathingSessions';
 import {
-  insertBreathingSessions,
   listBreathingSessionsByDateRange,
   listRecentBreathingSessions,
   saveBreathingSession,

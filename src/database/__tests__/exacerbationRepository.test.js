@@ -1,9 +1,7 @@
+import { insertExacerbations } from '../../../dev/sampleData/bulkInserts';
 import { createTestServices } from '../../../test/createTestServices';
 import { buildExacerbation } from '../../../test/factories/checkIns';
-import {
-  insertExacerbations,
-  listExacerbationsByDateRange,
-} from '../exacerbationRepository';
+import { listExacerbationsByDateRange } from '../exacerbationRepository';
 
 const FEBRUARY = { startDate: '2027-02-01', endDate: '2027-02-28' };
 

@@ -1,3 +1,7 @@
+import {
+  insertUses,
+  insertReadings,
+} from '../../../dev/sampleData/bulkInserts';
 import { createTestServices } from '../../../test/createTestServices';
 import { addDailyCheckIns } from '../../../test/factories/checkIns';
 import {
@@ -6,12 +10,7 @@ import {
 } from '../../../test/factories/medications';
 import { createReading } from '../../../test/factories/trackers';
 import { replaceCheckIns } from '../../database/checkInRepository';
-import { insertUses } from '../../database/medicationUseRepository';
-import {
-  deleteReading,
-  insertReadings,
-  saveReading,
-} from '../../database/readingRepository';
+import { deleteReading, saveReading } from '../../database/readingRepository';
 import { getInstant, getTrailingRange, listDates } from '../../domain/dates';
 import { listBaselineChanges, syncBaselineChanges } from '../baselineChanges';
 
