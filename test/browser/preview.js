@@ -91,6 +91,10 @@ function clickButton(page, name) {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
+function fillField(page, name, text) {
+  return page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
 /** Sets a DateField to 'YYYY-MM-DD' or a TimeField to 'HH:mm'. */
 async function pickValue(page, label, value) {
   await clickButton(page, new RegExp(`^${label}, `));
@@ -103,6 +107,7 @@ module.exports = {
   clickButton,
   collectErrors,
   CONTEXT_OPTIONS,
+  fillField,
   openPreview,
   openState,
   pickValue,
