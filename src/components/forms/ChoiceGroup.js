@@ -5,10 +5,20 @@ import { useHaptics } from '../../hooks/useHaptics';
 import { Choice } from './Choice';
 import { FieldFrame } from './FieldFrame';
 
+const MAX_COMPACT_LABEL_LENGTH = 7;
+
+// A row without room for the check mark would wrap on selection, and move options under the finger.
+function canUseRow(options, { isCompact, isLargeText }) {
+  const isShortPair =
+    options.length === 2 &&
+    options.every(({ label }) => label.length <= MAX_COMPACT_LABEL_LENGTH);
+  return !isLargeText && (!isCompact || isShortPair);
+}
+
 /**
  * A single choice, or with `isMultiple` an array of values in option order.
  * @param options `{ value, label, description?, icon?, leading?, accessibilityLabel? }` each
- * @param layout 'column', 'row' or 'chips'; a row becomes a column at large text sizes
+ * @param layout 'column', 'row' or 'chips'; a row becomes a column where it does not fit
  */
 export function ChoiceGroup({
   label,
@@ -21,9 +31,10 @@ export function ChoiceGroup({
   layout = 'column',
   isMultiple = false,
 }) {
-  const { isLargeText } = useAppTheme();
+  const theme = useAppTheme();
   const triggerHaptic = useHaptics();
-  const effectiveLayout = layout === 'row' && isLargeText ? 'column' : layout;
+  const effectiveLayout =
+    layout === 'row' && !canUseRow(options, theme) ? 'column' : layout;
   const isSelected = optionValue =>
     isMultiple ? value.includes(optionValue) : value === optionValue;
 

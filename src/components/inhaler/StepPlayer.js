@@ -65,37 +65,36 @@ export function StepPlayer({ device, isNarrated, onMute }) {
         ) : null
       }
       footer={
-        <>
-          {timer && (
-            <StepTimer key={stepIndex} {...timer} isNarrated={isNarrated} />
-          )}
-          {repeatFromStepId && (
-            <Button
-              label="Repeat the steps"
-              icon="repeat"
-              variant="outlined"
-              onPress={handleRepeat}
-            />
-          )}
-          <ButtonRow weights={[1, 3]}>
-            <Button
-              label="Back"
-              variant="tonal"
-              onPress={() => goToStep(stepIndex - 1)}
-            />
-            <Button
-              label={isEnding ? 'Done' : 'Next'}
-              trailingIcon={isEnding ? 'check' : 'arrow-right'}
-              onPress={() => goToStep(stepIndex + 1)}
-            />
-          </ButtonRow>
-        </>
+        <ButtonRow weights={[1, 3]}>
+          <Button
+            label="Back"
+            variant="tonal"
+            onPress={() => goToStep(stepIndex - 1)}
+          />
+          <Button
+            label={isEnding ? 'Done' : 'Next'}
+            trailingIcon={isEnding ? 'check' : 'arrow-right'}
+            onPress={() => goToStep(stepIndex + 1)}
+          />
+        </ButtonRow>
       }
     >
       {isEnding ? (
         <CoachEnding device={device} />
       ) : (
         <CoachStep device={device} stepIndex={stepIndex} />
+      )}
+      {/* In the footer, these would cover the step's text on a small phone. */}
+      {timer && (
+        <StepTimer key={stepIndex} {...timer} isNarrated={isNarrated} />
+      )}
+      {repeatFromStepId && (
+        <Button
+          label="Repeat the steps"
+          icon="repeat"
+          variant="outlined"
+          onPress={handleRepeat}
+        />
       )}
     </Screen>
   );

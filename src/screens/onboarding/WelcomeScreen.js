@@ -14,18 +14,17 @@ export function WelcomeScreen({ navigation }) {
       title="Welcome to Meadowlark"
       message="A calm companion for life with COPD."
       extraListenText={SAFETY_NOTICES_TEXT}
-      footer={
-        <Button
-          label="I understand"
-          onPress={() => navigation.navigate('OnboardingName')}
-        />
-      }
     >
       <SafetyNotices />
       <Button
         label="Need help right now?"
         variant="dangerText"
         onPress={() => navigation.navigate('GetHelp')}
+      />
+      {/* A pinned footer would let the user accept notices that it covers. */}
+      <Button
+        label="I understand"
+        onPress={() => navigation.navigate('OnboardingName')}
       />
     </OnboardingStep>
   );

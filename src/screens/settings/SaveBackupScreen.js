@@ -45,12 +45,12 @@ export function SaveBackupScreen() {
       listenText={`${INTRODUCTION} ${PRIVACY_WARNING.title}. ${PRIVACY_WARNING.message}`}
       footer={footer}
     >
+      <Notice tone="amber" icon="lock-open-outline" {...PRIVACY_WARNING} />
       <EmptyState
         pose={isShared ? 'cheer' : 'chart'}
         title="Keep a second copy"
         message={INTRODUCTION}
       />
-      <Notice tone="amber" icon="lock-open-outline" {...PRIVACY_WARNING} />
     </Screen>
   );
 }
