@@ -13,7 +13,7 @@ export const MARK_LABELS = {
 export function formatDayTitle(localDate, today) {
   const dayName =
     localDate === today ? 'Today' : dayjs(localDate).format('dddd');
-  return `${dayName}, ${formatDate(localDate, today)}`;
+  return `${dayName}, ${formatDate(localDate, today).replace(' ', '\u00A0')}`;
 }
 
 /** "Monday, March 8. Red zone. Flare-up" */

@@ -14,7 +14,7 @@ test('describes each tool that has no records', async () => {
   expect(getLink('Action Plan')).toHaveTextContent(/Fill it in/);
   expect(getLink('Oxygen & Symptoms')).toHaveTextContent(/No readings yet/);
   expect(getLink('Appointment Prep')).toHaveTextContent(/No visit planned/);
-  expect(getLink('Flare-up history')).toHaveTextContent(/None recorded/);
+  expect(getLink('Flare-up History')).toHaveTextContent(/None recorded/);
 });
 
 test('shows the latest value of each tool that has records', async () => {

@@ -10,12 +10,20 @@ const MODES = {
   date: {
     format: 'YYYY-MM-DD',
     prefix: '',
-    wheels: { month: 'MMM', day: 'D', year: 'YYYY' },
+    wheels: [
+      { unit: 'month', format: 'MMM' },
+      { unit: 'day', format: 'D' },
+      { unit: 'year', format: 'YYYY' },
+    ],
   },
   time: {
     format: 'HH:mm',
     prefix: '2000-01-01T',
-    wheels: { hour: 'h A', minute: ':mm' },
+    wheels: [
+      { unit: 'hour', format: 'h' },
+      { unit: 'minute', format: 'mm' },
+      { name: 'half day', unit: 'hour', unitCount: 12, format: 'A' },
+    ],
   },
 };
 
@@ -36,12 +44,12 @@ export function FakeInlinePicker({ mode, value, minDate, maxDate, onChange }) {
     }
   }
 
-  function renderStepButton(unit, step) {
-    const candidate = selection.add(step, unit).format(format);
+  function renderStepButton({ unit, name = unit, unitCount = 1 }, step) {
+    const candidate = selection.add(step * unitCount, unit).format(format);
     return (
       <IconButton
         icon={step > 0 ? 'chevron-up' : 'chevron-down'}
-        label={`${step > 0 ? 'Next' : 'Previous'} ${unit}`}
+        label={`${step > 0 ? 'Next' : 'Previous'} ${name}`}
         tone="green"
         isDisabled={!isSelectable(candidate)}
         onPress={() => handleTextChange(candidate)}
@@ -52,11 +60,13 @@ export function FakeInlinePicker({ mode, value, minDate, maxDate, onChange }) {
   return (
     <ThemeScope maxTextScale={1}>
       <View style={styles.wheels}>
-        {Object.entries(wheels).map(([unit, wheelFormat]) => (
-          <View key={unit} style={styles.wheel}>
-            {renderStepButton(unit, 1)}
-            <AppText variant="heading">{selection.format(wheelFormat)}</AppText>
-            {renderStepButton(unit, -1)}
+        {wheels.map(wheel => (
+          <View key={wheel.format} style={styles.wheel}>
+            {renderStepButton(wheel, 1)}
+            <AppText variant="heading">
+              {selection.format(wheel.format)}
+            </AppText>
+            {renderStepButton(wheel, -1)}
           </View>
         ))}
       </View>

@@ -36,7 +36,7 @@ export function AirGuidance({ aqi, isStale }) {
             navigation.navigate('Article', { articleId: 'smoke-and-weather' })
           }
         />
-        <GetHelpButton variant="surface" />
+        <GetHelpButton variant="dangerSurface" />
       </ButtonRow>
     </Notice>
   );

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -13,8 +13,11 @@ import { useDeferredMount } from '../../hooks/useDeferredMount';
 import { ContentColumn } from './ContentColumn';
 import { FocusedStatusBar } from './FocusedStatusBar';
 
-/** The frame of a screen that starts with a picture `banner`; `children` scroll on a sheet below it. */
-export function BannerScreen({ banner, children }) {
+/**
+ * The frame of a screen that starts with a picture `banner`; `children` scroll on a sheet below it.
+ * A new `scrollKey` scrolls back to the banner.
+ */
+export function BannerScreen({ banner, scrollKey, children }) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const isContentMounted = useDeferredMount();
@@ -22,6 +25,11 @@ export function BannerScreen({ banner, children }) {
   const [isScrolled, setIsScrolled] = useState(false);
   const backgroundStyle = { backgroundColor: colors.background };
   useScrollToTop(scrollViewRef);
+  useEffect(() => {
+    if (scrollKey !== undefined) {
+      scrollViewRef.current.scrollTo({ y: 0, animated: false });
+    }
+  }, [scrollKey]);
 
   return (
     <KeyboardAvoidingView

@@ -3,7 +3,7 @@ import {
   useIsFocused,
   useNavigation,
 } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../config/layout';
@@ -13,13 +13,20 @@ import { AppText } from './AppText';
 import { useDialogRegistration } from './DialogHost';
 
 function DialogContent({ title, message, children }) {
+  const scrollViewRef = useRef(null);
   useDialogRegistration();
   useAnnouncement(title);
   useEffect(() => {
     Keyboard.dismiss();
   }, []);
+  // At large text sizes the buttons can be out of view, and only the indicator shows that.
   return (
-    <ScrollView alwaysBounceVertical={false}>
+    <ScrollView
+      ref={scrollViewRef}
+      alwaysBounceVertical={false}
+      persistentScrollbar
+      onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
+    >
       <View role="dialog" aria-modal aria-label={title} style={styles.content}>
         <AppText variant="subheading" isHeading>
           {title}

@@ -10,6 +10,7 @@ import { useAppTheme } from '../../context/ThemeContext';
 import { useDeferredMount } from '../../hooks/useDeferredMount';
 import { AppText } from './AppText';
 import { ContentColumn } from './ContentColumn';
+import { Divider } from './Divider';
 import { FocusedStatusBar } from './FocusedStatusBar';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -68,7 +69,10 @@ export function Screen({
           </ContentColumn>
         </ScrollView>
         {isContentMounted && !isFooterScrolling && footer && (
-          <ContentColumn style={styles.footer}>{footer}</ContentColumn>
+          <>
+            {!background && <Divider />}
+            <ContentColumn style={styles.footer}>{footer}</ContentColumn>
+          </>
         )}
       </KeyboardAvoidingView>
     </View>

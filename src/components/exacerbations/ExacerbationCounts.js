@@ -15,7 +15,7 @@ const COUNT_LABELS = {
 
 /** `counts` is the result of countExacerbations for the last 12 months. */
 export function ExacerbationCounts({ counts }) {
-  const { colors } = useAppTheme();
+  const { colors, isCompact } = useAppTheme();
   return (
     <Card>
       <View accessible>
@@ -28,7 +28,7 @@ export function ExacerbationCounts({ counts }) {
         </View>
       </View>
       <Divider />
-      <Grid>
+      <Grid columnCount={isCompact ? 1 : 2}>
         {Object.entries(COUNT_LABELS).map(([countName, label]) => (
           <View key={countName} accessible style={styles.count}>
             <AppText variant="heading" color={colors.primary}>

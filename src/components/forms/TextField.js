@@ -17,6 +17,7 @@ export function TextField({
   isLabelHidden = false,
   hint,
   error,
+  isInvalid = Boolean(error),
   value,
   onChange,
   onBlur,
@@ -30,6 +31,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const { fontFamily, fontSize, lineHeight } = fonts[textVariant];
   const validBorderColor = isFocused ? colors.primary : colors.outline;
+  const isUnitBelow = isLargeText && unit?.length > 1;
   const unitText = unit && <AppText variant="secondary">{unit}</AppText>;
 
   function handleBlur() {
@@ -44,7 +46,7 @@ export function TextField({
           styles.box,
           {
             backgroundColor: colors.surface,
-            borderColor: error ? colors.error : validBorderColor,
+            borderColor: isInvalid ? colors.error : validBorderColor,
           },
         ]}
       >
@@ -73,9 +75,9 @@ export function TextField({
           ]}
           {...inputProps}
         />
-        {!isLargeText && unitText}
+        {!isUnitBelow && unitText}
       </View>
-      {isLargeText && unitText}
+      {isUnitBelow && unitText}
     </FieldFrame>
   );
 }

@@ -67,7 +67,7 @@ function getListenText(quitState, now) {
 /** The Quit Smoking header, with the live counter once the quit date has passed. */
 export function QuitBanner({ quitState, progress, now }) {
   const navigation = useNavigation();
-  const { isLargeText } = useAppTheme();
+  const { isCompact, isLargeText } = useAppTheme();
   return (
     <Banner
       header={
@@ -84,7 +84,7 @@ export function QuitBanner({ quitState, progress, now }) {
       {quitState && !isLargeText && (
         <Button
           label="Change date"
-          icon="pencil-outline"
+          icon={isCompact ? null : 'pencil-outline'}
           variant="surface"
           onPress={() => navigation.navigate('QuitForm')}
         />

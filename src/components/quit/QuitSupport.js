@@ -13,9 +13,8 @@ export function QuitSupport() {
         <AppText variant="subheading" isHeading>
           Free help to quit
         </AppText>
-        <AppText>
-          {description} The number is {phoneNumber}.
-        </AppText>
+        <AppText>{description}</AppText>
+        <AppText variant="bodyStrong">{phoneNumber}</AppText>
         <CallButton label={`Call ${name}`} phoneNumber={phoneNumber} />
       </Card>
       <Notice

@@ -4,6 +4,7 @@ import Animated, {
   useAnimatedStyle,
 } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
+import { useAppTheme } from '../../context/ThemeContext';
 import { useLoopProgress } from '../../hooks/useLoopProgress';
 
 const STAR_COLOR = '#FFF8DC';
@@ -108,13 +109,14 @@ function ShootingStar() {
 
 /** Twinkling stars, the moon and an occasional shooting star. */
 export function NightSky() {
+  const { isCompact } = useAppTheme();
   return (
     <>
       {STAR_LAYERS.map(layer => (
         <StarLayer key={layer.durationMs} {...layer} />
       ))}
       <ShootingStar />
-      <View style={styles.moon}>
+      <View style={[styles.moon, isCompact && styles.lowMoon]}>
         <Svg width={38} height={38} viewBox="0 0 40 40">
           <Path
             d="M20 1a19 19 0 1 1-16 30A19.5 19.5 0 0 0 20 1z"
@@ -129,4 +131,6 @@ export function NightSky() {
 const styles = StyleSheet.create({
   shootingStar: { position: 'absolute', top: 0, right: '12%' },
   moon: { position: 'absolute', right: '29%', bottom: 12 },
+  // Stays clear of a banner's text, which then fills the width.
+  lowMoon: { right: '38%', bottom: -8 },
 });

@@ -39,6 +39,7 @@ export function FlowField({ label, value, error, onChange, onBlur }) {
               onChange={onChange}
               onBlur={onBlur}
               accessibilityHint={error}
+              isInvalid={Boolean(error)}
               unit="L/min"
               textVariant="heading"
               inputMode="decimal"

@@ -28,16 +28,6 @@ function MedicationList({ medications, navigation }) {
       {isEmpty && (
         <NoMedications title="No medications yet" buttonVariant="primary" />
       )}
-      {MEDICATION_TYPES.map(type => (
-        <MedicationGroup
-          key={type}
-          title={MEDICATION_TYPE_DETAILS[type].groupLabel}
-          medications={listedMedications.filter(
-            medication => medication.type === type,
-          )}
-          today={today}
-        />
-      ))}
       <ButtonRow weights={[3, 1]}>
         {!isEmpty && (
           <Button
@@ -54,6 +44,16 @@ function MedicationList({ medications, navigation }) {
           onPress={() => navigation.navigate('InhalerCoach')}
         />
       </ButtonRow>
+      {MEDICATION_TYPES.map(type => (
+        <MedicationGroup
+          key={type}
+          title={MEDICATION_TYPE_DETAILS[type].groupLabel}
+          medications={listedMedications.filter(
+            medication => medication.type === type,
+          )}
+          today={today}
+        />
+      ))}
       {isPastVisible && (
         <MedicationGroup
           title="Past medications"

@@ -24,7 +24,7 @@ const TOOLS_BY_ROUTE = {
   AirQuality: { title: 'Air Quality', icon: 'leaf', tone: 'green' },
   FoodScanner: { title: 'Food Scanner', icon: 'barcode-scan', tone: 'violet' },
   QuitSmoking: { title: 'Quit Smoking', icon: 'smoking-off', tone: 'blue' },
-  Exacerbations: { title: 'Flare-up history', icon: 'history', tone: 'amber' },
+  Exacerbations: { title: 'Flare-up History', icon: 'history', tone: 'amber' },
 };
 
 function ToolLinks({ navigation }) {
@@ -55,7 +55,7 @@ function ToolLinks({ navigation }) {
         <ListRow
           icon="card-account-details-outline"
           tone="red"
-          title="Emergency sheet"
+          title="Emergency Sheet"
           {...getLinkProps('EmergencySheet')}
         />
       </ListCard>

@@ -24,6 +24,7 @@ export function QuitSmokingScreen({ navigation }) {
   const progress = calculateQuitProgress(quitState, now);
   return (
     <BannerScreen
+      scrollKey={quitState}
       banner={
         <QuitBanner quitState={quitState} progress={progress} now={now} />
       }

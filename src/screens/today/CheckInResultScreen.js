@@ -53,7 +53,7 @@ function CheckInResult({ checkIn, isJustSaved, onDone }) {
       <ZoneStepsCard zone={zone} />
       {checkIn.peakZone !== 'green' && <ClinicianCallButton />}
       <ButtonRow>
-        <GetHelpButton variant="tonal" />
+        <GetHelpButton />
         <RouteButton
           routeName="RescueBreathing"
           label="Breathe"
@@ -110,7 +110,7 @@ export function CheckInResultScreen({ navigation, route }) {
           </EmptyState>
         )}
       </QueryView>
-      <GetHelpButton variant="tonal" />
+      <GetHelpButton />
     </Screen>
   );
 }

@@ -2,6 +2,9 @@ const { readFileSync } = require('node:fs');
 const { clickButton } = require('../preview');
 
 const FRESH_INSTALL = { scenario: null, screen: 'Welcome' };
+const BACKUP_BYTES = readFileSync(
+  require.resolve('../../fixtures/released/backup-v1.json'),
+);
 
 function pressButtons(...names) {
   return async page => {
@@ -11,7 +14,7 @@ function pressButtons(...names) {
   };
 }
 
-async function chooseFile(page, buffer) {
+async function chooseFile(page, buffer, expectedText) {
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     clickButton(page, 'Choose a file'),
@@ -21,7 +24,7 @@ async function chooseFile(page, buffer) {
     mimeType: 'application/json',
     buffer,
   });
-  await page.getByText(/^(Backup for|Nothing was changed)/).waitFor();
+  await page.getByText(expectedText).waitFor();
 }
 
 module.exports = [
@@ -70,15 +73,37 @@ module.exports = [
   {
     name: 'settings-restore-refused',
     query: { screen: 'RestoreBackup' },
-    prepare: page => chooseFile(page, Buffer.from('{}')),
+    prepare: page => chooseFile(page, Buffer.from('{}'), 'Nothing was changed'),
+  },
+  {
+    name: 'settings-restore-checking',
+    query: { screen: 'RestoreBackup' },
+    async prepare(page) {
+      await page.evaluate(() =>
+        window.preview.services.databaseFile.setStatementListener(sql =>
+          sql.includes('INSERT INTO readings')
+            ? new Promise(() => {})
+            : undefined,
+        ),
+      );
+      await chooseFile(page, BACKUP_BYTES, 'Checking the file');
+    },
   },
   {
     name: 'settings-restore-ready',
     query: { screen: 'RestoreBackup' },
-    prepare: page =>
-      chooseFile(
-        page,
-        readFileSync(require.resolve('../../fixtures/released/backup-v1.json')),
-      ),
+    prepare: page => chooseFile(page, BACKUP_BYTES, 'Backup for'),
+  },
+  {
+    name: 'settings-restore-running',
+    query: { screen: 'RestoreBackup' },
+    async prepare(page) {
+      await chooseFile(page, BACKUP_BYTES, 'Backup for');
+      await page.evaluate(() => {
+        window.preview.services.databaseFile.replaceFile = () =>
+          new Promise(() => {});
+      });
+      await pressButtons('Restore this backup', 'Replace')(page);
+    },
   },
 ];
