@@ -28,7 +28,7 @@ function Session({ plan, onRestart }) {
         />
       }
       scrollKey={hasEnded}
-      isFooterPinned
+      largeTextFooterPosition="pinned"
       footer={
         <PlayerControls
           session={session}

@@ -16,15 +16,15 @@ import { ScreenHeader } from './ScreenHeader';
 
 /**
  * The frame of every screen without a picture banner: header, scrolling content, and a `footer`
- * that stays above the keyboard. At large text sizes the title scrolls with the content, and so
- * does the footer unless `isFooterPinned`.
+ * that stays above the keyboard. At large text sizes the title scrolls with the content, and
+ * `largeTextFooterPosition` puts the footer at its 'start' or 'end', or keeps it 'pinned'.
  * A new `scrollKey` remounts the content at its top. `background` is drawn behind everything.
  * Other props go to ScreenHeader.
  */
 export function Screen({
   title,
   footer,
-  isFooterPinned = false,
+  largeTextFooterPosition = 'end',
   scrollKey,
   scrollViewRef,
   background,
@@ -34,7 +34,9 @@ export function Screen({
   const { colors, isLargeText } = useAppTheme();
   const insets = useSafeAreaInsets();
   const isContentMounted = useDeferredMount();
-  const isFooterScrolling = isLargeText && !isFooterPinned;
+  const footerPosition = isLargeText ? largeTextFooterPosition : 'pinned';
+  const hasFooterAt = position =>
+    isContentMounted && Boolean(footer) && footerPosition === position;
   return (
     <View
       style={[
@@ -64,11 +66,12 @@ export function Screen({
                 {title}
               </AppText>
             )}
+            {hasFooterAt('start') && footer}
             {isContentMounted && children}
-            {isContentMounted && isFooterScrolling && footer}
+            {hasFooterAt('end') && footer}
           </ContentColumn>
         </ScrollView>
-        {isContentMounted && !isFooterScrolling && footer && (
+        {hasFooterAt('pinned') && (
           <>
             {!background && <Divider />}
             <ContentColumn style={styles.footer}>{footer}</ContentColumn>

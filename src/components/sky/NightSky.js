@@ -109,15 +109,16 @@ function ShootingStar() {
 
 /** Twinkling stars, the moon and an occasional shooting star. */
 export function NightSky() {
-  const { isCompact } = useAppTheme();
+  // In a compact layout a full-size moon would touch the banner's text.
+  const moonSize = useAppTheme().isCompact ? 26 : 38;
   return (
     <>
       {STAR_LAYERS.map(layer => (
         <StarLayer key={layer.durationMs} {...layer} />
       ))}
       <ShootingStar />
-      <View style={[styles.moon, isCompact && styles.lowMoon]}>
-        <Svg width={38} height={38} viewBox="0 0 40 40">
+      <View style={styles.moon}>
+        <Svg width={moonSize} height={moonSize} viewBox="0 0 40 40">
           <Path
             d="M20 1a19 19 0 1 1-16 30A19.5 19.5 0 0 0 20 1z"
             fill={STAR_COLOR}
@@ -130,7 +131,5 @@ export function NightSky() {
 
 const styles = StyleSheet.create({
   shootingStar: { position: 'absolute', top: 0, right: '12%' },
-  moon: { position: 'absolute', right: '29%', bottom: 12 },
-  // Stays clear of a banner's text, which then fills the width.
-  lowMoon: { right: '38%', bottom: -8 },
+  moon: { position: 'absolute', right: '31%', bottom: 12 },
 });

@@ -26,7 +26,7 @@ export function RecoveryPositionsScreen({ navigation }) {
     <Screen
       title="Recovery positions"
       listenText={LISTEN_TEXT}
-      isFooterPinned
+      largeTextFooterPosition="pinned"
       footer={
         <ThemeScope maxTextScale={MAX_FOOTER_TEXT_SCALE}>
           <ButtonRow>

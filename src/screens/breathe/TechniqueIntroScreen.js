@@ -32,7 +32,7 @@ export function TechniqueIntroScreen({ navigation, route }) {
         'When to stop.',
         ...whenToStop,
       ].join(' ')}
-      isFooterPinned
+      largeTextFooterPosition="pinned"
       footer={
         <Button
           label={`Start, ${durationText}`}

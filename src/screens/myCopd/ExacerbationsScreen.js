@@ -85,6 +85,7 @@ export function ExacerbationsScreen() {
     <Screen
       title="Flare-up History"
       listenText={listenText}
+      largeTextFooterPosition="start"
       footer={
         <RouteButton
           routeName="ExacerbationForm"

@@ -63,9 +63,9 @@ export function HealthCalendarScreen({ navigation }) {
         selectedDate,
         selectedDay ? listDayMarks(selectedDay) : [],
       )}
-      footer={!theme.isLargeText && addButton}
+      largeTextFooterPosition="start"
+      footer={addButton}
     >
-      {theme.isLargeText && addButton}
       {view === 'grid' ? (
         <>
           <MonthGrid days={days} {...selection} />

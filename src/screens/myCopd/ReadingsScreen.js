@@ -107,6 +107,7 @@ export function ReadingsScreen({ navigation }) {
     <Screen
       title="Oxygen & Symptoms"
       listenText={hasCharts ? getListenText(charts, today) : EMPTY_MESSAGE}
+      largeTextFooterPosition="start"
       footer={
         <Button
           label="Add reading"

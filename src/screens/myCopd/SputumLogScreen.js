@@ -89,6 +89,7 @@ export function SputumLogScreen({ navigation }) {
           ? getListenText(reminders, latestEntry, today)
           : EMPTY_MESSAGE
       }
+      largeTextFooterPosition="start"
       footer={
         <Button
           label="Log mucus"

@@ -3,7 +3,6 @@ import { Screen } from '../../components/common/Screen';
 import { DocumentActions } from '../../components/documents/DocumentActions';
 import { SummaryContent } from '../../components/summary/SummaryContent';
 import { NONE_RECORDED } from '../../content/summary';
-import { useAppTheme } from '../../context/ThemeContext';
 import { useNow } from '../../hooks/useNow';
 import { useGetSummaryQuery } from '../../store/summaryApi';
 import { listSummaryFacts } from '../../utils/summary/formatFacts';
@@ -31,7 +30,6 @@ export function SummaryPreviewScreen({ route }) {
     now: useNow(),
   });
   const summary = query.isError ? undefined : query.data;
-  const { isLargeText } = useAppTheme();
   const actions = summary && (
     <DocumentActions
       renderHtml={() => renderSummaryHtml(summary)}
@@ -43,10 +41,9 @@ export function SummaryPreviewScreen({ route }) {
     <Screen
       title="30-day summary"
       listenText={summary && formatListenText(summary)}
-      footer={!isLargeText && actions}
+      largeTextFooterPosition="start"
+      footer={actions}
     >
-      {/* At large text sizes a footer follows the content, which is many screens long. */}
-      {isLargeText && actions}
       <QueryView query={query}>
         {() => <SummaryContent summary={summary} />}
       </QueryView>

@@ -16,15 +16,15 @@ export function WelcomeScreen({ navigation }) {
       extraListenText={SAFETY_NOTICES_TEXT}
     >
       <SafetyNotices />
-      <Button
-        label="Need help right now?"
-        variant="dangerText"
-        onPress={() => navigation.navigate('GetHelp')}
-      />
       {/* A pinned footer would let the user accept notices that it covers. */}
       <Button
         label="I understand"
         onPress={() => navigation.navigate('OnboardingName')}
+      />
+      <Button
+        label="Need help right now?"
+        variant="dangerText"
+        onPress={() => navigation.navigate('GetHelp')}
       />
     </OnboardingStep>
   );
