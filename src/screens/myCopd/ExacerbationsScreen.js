@@ -21,7 +21,8 @@ import {
 } from '../../store/exacerbationApi';
 import { formatCount } from '../../utils/formatText';
 
-const PAGE_SIZE = 5;
+const FIRST_PAGE_SIZE = 3;
+const PAGE_SIZE = 10;
 
 function YearOverview({ exacerbations }) {
   return (
@@ -37,7 +38,7 @@ function YearOverview({ exacerbations }) {
 /** The counts of the last 12 months, then every recorded exacerbation, newest first. */
 export function ExacerbationsScreen() {
   const today = useToday();
-  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  const [rowCount, setRowCount] = useState(FIRST_PAGE_SIZE);
   // The extra record tells whether earlier ones exist.
   const historyQuery = useListLatestExacerbationsQuery(rowCount + 1);
   const yearQuery = useListExacerbationsQuery(getExacerbationYearRange(today));
