@@ -29,7 +29,7 @@ export function countExacerbations(exacerbations) {
   };
 }
 
-/** `exacerbation` is null for a new record. */
+/** `exacerbation` is undefined for a new record. */
 export function getExacerbationFormValues(exacerbation) {
   return {
     startDate: exacerbation?.startDate ?? null,

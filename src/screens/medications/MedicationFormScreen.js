@@ -25,7 +25,6 @@ import {
   useGetMedicationQuery,
 } from '../../store/medicationApi';
 
-const EDIT_TITLE = 'Edit medication';
 const LISTEN_TEXT =
   'Copy the name and the dose from the label. Choose the type, and when you take it. Then tap Save.';
 const TYPE_OPTIONS = Object.entries(MEDICATION_TYPE_DETAILS).map(
@@ -40,7 +39,7 @@ const OXYGEN_SCHEDULE_OPTIONS = [
   { value: 'continuous', label: 'All the time' },
 ];
 
-function MedicationForm({ medication }) {
+function MedicationForm({ title, medication }) {
   const form = useValidatedForm(
     medicationFormSchema,
     medication ? getMedicationValues(medication) : BLANK_MEDICATION_VALUES,
@@ -64,7 +63,7 @@ function MedicationForm({ medication }) {
 
   return (
     <FormScreen
-      title={medication ? EDIT_TITLE : 'Add medication'}
+      title={title}
       listenText={LISTEN_TEXT}
       form={form}
       onSave={handleSave}
@@ -139,12 +138,10 @@ export function MedicationFormScreen({ route }) {
   const medicationQuery = useGetMedicationQuery(medicationId, {
     skip: !medicationId,
   });
-  if (!medicationId) {
-    return <MedicationForm />;
-  }
+  const title = medicationId ? 'Edit medication' : 'Add medication';
   return (
-    <FormLoader title={EDIT_TITLE} query={medicationQuery}>
-      {medication => <MedicationForm medication={medication} />}
+    <FormLoader title={title} query={medicationQuery}>
+      {medication => <MedicationForm title={title} medication={medication} />}
     </FormLoader>
   );
 }

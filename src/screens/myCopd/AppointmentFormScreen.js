@@ -22,9 +22,7 @@ import {
 } from '../../store/appointmentApi';
 import { formatFullDate } from '../../utils/formatDate';
 
-const EDIT_TITLE = 'Edit appointment';
-
-function AppointmentForm({ appointment, initialDate = null }) {
+function AppointmentForm({ title, appointment, initialDate = null }) {
   const showSnackbar = useSnackbar();
   const [saveAppointment] = useSaveAppointmentMutation();
   const [deleteAppointment] = useDeleteAppointmentMutation();
@@ -45,7 +43,7 @@ function AppointmentForm({ appointment, initialDate = null }) {
 
   return (
     <FormScreen
-      title={appointment ? EDIT_TITLE : 'Add appointment'}
+      title={title}
       listenText="Enter who you will see. Then choose the date and time. The place is optional."
       form={form}
       onSave={handleSave}
@@ -95,12 +93,16 @@ function AppointmentForm({ appointment, initialDate = null }) {
 export function AppointmentFormScreen({ route }) {
   const { appointmentId, localDate } = route.params ?? {};
   const query = useGetAppointmentQuery(appointmentId ?? skipToken);
-  if (!appointmentId) {
-    return <AppointmentForm initialDate={localDate} />;
-  }
+  const title = appointmentId ? 'Edit appointment' : 'Add appointment';
   return (
-    <FormLoader title={EDIT_TITLE} query={query}>
-      {appointment => <AppointmentForm appointment={appointment} />}
+    <FormLoader title={title} query={query}>
+      {appointment => (
+        <AppointmentForm
+          title={title}
+          appointment={appointment}
+          initialDate={localDate}
+        />
+      )}
     </FormLoader>
   );
 }

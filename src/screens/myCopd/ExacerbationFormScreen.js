@@ -25,7 +25,6 @@ import {
   useSaveExacerbationMutation,
 } from '../../store/exacerbationApi';
 
-const EDIT_TITLE = 'Edit flare-up';
 const ENDED_OPTIONS = [
   { value: true, label: 'Yes' },
   { value: false, label: 'Not yet' },
@@ -35,7 +34,7 @@ const CARE_OPTIONS = CARE_FLAGS.map(flag => ({
   label: CARE_LABELS[flag],
 }));
 
-function ExacerbationForm({ exacerbation }) {
+function ExacerbationForm({ title, exacerbation }) {
   const today = useToday();
   const [saveExacerbation] = useSaveExacerbationMutation();
   const [deleteExacerbation] = useDeleteExacerbationMutation();
@@ -49,7 +48,7 @@ function ExacerbationForm({ exacerbation }) {
   });
   return (
     <FormScreen
-      title={exacerbation ? EDIT_TITLE : 'Add a flare-up'}
+      title={title}
       listenText={EXACERBATION_DEFINITION}
       form={form}
       onSave={values =>
@@ -113,11 +112,12 @@ function ExacerbationForm({ exacerbation }) {
 export function ExacerbationFormScreen({ route }) {
   const exacerbationId = route.params?.exacerbationId;
   const query = useGetExacerbationQuery(exacerbationId ?? skipToken);
-  return exacerbationId ? (
-    <FormLoader title={EDIT_TITLE} query={query}>
-      {exacerbation => <ExacerbationForm exacerbation={exacerbation} />}
+  const title = exacerbationId ? 'Edit flare-up' : 'Add a flare-up';
+  return (
+    <FormLoader title={title} query={query}>
+      {exacerbation => (
+        <ExacerbationForm title={title} exacerbation={exacerbation} />
+      )}
     </FormLoader>
-  ) : (
-    <ExacerbationForm exacerbation={null} />
   );
 }

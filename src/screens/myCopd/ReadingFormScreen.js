@@ -27,7 +27,6 @@ import {
   useSaveReadingMutation,
 } from '../../store/readingApi';
 
-const EDIT_TITLE = 'Edit reading';
 const SYMPTOM_OPTIONS = createOptions(SYMPTOM_LABELS);
 
 function OxygenFields() {
@@ -49,12 +48,12 @@ function OxygenFields() {
   );
 }
 
-function ReadingForm({ reading }) {
+function ReadingForm({ title, reading }) {
   const [saveReading] = useSaveReadingMutation(TRIGGER_ONLY);
   const [deleteReading] = useDeleteReadingMutation(TRIGGER_ONLY);
   return (
     <LogEntryForm
-      title={reading ? EDIT_TITLE : 'Add reading'}
+      title={title}
       listenText="Enter the oxygen level and pulse from your oximeter. Say if you were on oxygen. Choose any symptoms you have. Then tap Save."
       recordName="reading"
       entry={reading}
@@ -102,12 +101,10 @@ function ReadingForm({ reading }) {
 export function ReadingFormScreen({ route }) {
   const readingId = route.params?.readingId;
   const query = useGetReadingQuery(readingId ?? skipToken);
-  if (!readingId) {
-    return <ReadingForm />;
-  }
+  const title = readingId ? 'Edit reading' : 'Add reading';
   return (
-    <FormLoader title={EDIT_TITLE} query={query}>
-      {reading => <ReadingForm reading={reading} />}
+    <FormLoader title={title} query={query}>
+      {reading => <ReadingForm title={title} reading={reading} />}
     </FormLoader>
   );
 }

@@ -26,7 +26,6 @@ import {
   useSaveSputumEntryMutation,
 } from '../../store/sputumApi';
 
-const EDIT_TITLE = 'Edit entry';
 const CHOICE_FIELDS = [
   {
     name: 'amount',
@@ -62,12 +61,12 @@ function BloodNotice() {
   );
 }
 
-function SputumForm({ entry }) {
+function SputumForm({ title, entry }) {
   const [saveEntry] = useSaveSputumEntryMutation(TRIGGER_ONLY);
   const [deleteEntry] = useDeleteSputumEntryMutation(TRIGGER_ONLY);
   return (
     <LogEntryForm
-      title={entry ? EDIT_TITLE : 'Log mucus'}
+      title={title}
       listenText="Choose the color, amount and thickness of the mucus you coughed up. Say if you saw any blood. Then tap Save."
       recordName="entry"
       entry={entry}
@@ -105,12 +104,10 @@ function SputumForm({ entry }) {
 export function SputumFormScreen({ route }) {
   const entryId = route.params?.entryId;
   const query = useGetSputumEntryQuery(entryId ?? skipToken);
-  if (!entryId) {
-    return <SputumForm />;
-  }
+  const title = entryId ? 'Edit entry' : 'Log mucus';
   return (
-    <FormLoader title={EDIT_TITLE} query={query}>
-      {entry => <SputumForm entry={entry} />}
+    <FormLoader title={title} query={query}>
+      {entry => <SputumForm title={title} entry={entry} />}
     </FormLoader>
   );
 }
