@@ -63,7 +63,7 @@ function insertRows(transaction, { tableName, columns }, fileColumns, rows) {
   return transaction.runStatement(
     `WITH source AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?))
      INSERT INTO ${tableName}
-     SELECT ${columns.map(column => `cells ->> '$[${fileColumns.indexOf(column)}]'`)} FROM source`,
+     SELECT ${columns.map(column => `jsonb_extract(cells, '$[${fileColumns.indexOf(column)}]')`)} FROM source`,
     [JSON.stringify(rows)],
   );
 }

@@ -21,7 +21,7 @@ export function listBaselineSamples(database, { startDate, endDate }) {
        UNION ALL SELECT localDate, 0 FROM readings WHERE ${IN_RANGE}
        UNION ALL SELECT localDate, 0 FROM sputumEntries WHERE ${IN_RANGE}
        UNION ALL SELECT localDate, 0 FROM breathingSessions WHERE ${IN_RANGE}
-       UNION ALL SELECT localDate, 0 FROM doseEvents
+       UNION ALL SELECT DISTINCT localDate, 0 FROM doseEvents
          WHERE ${IN_RANGE} AND status IN ('taken', 'skipped')
      ) GROUP BY localDate
      ORDER BY localDate`,

@@ -3,7 +3,7 @@
  * rule, which is not clinically validated.
  */
 import { groupBy, sortBy } from './collections';
-import { addDays } from './dates';
+import { countDaysBetween } from './dates';
 import { calculateMedian } from './statistics';
 
 /** The baseline window is the 14 days before the last two: 15 to 2 days before the evaluated day. */
@@ -33,17 +33,22 @@ function groupSamplesByDay(samples) {
   return [...groupBy(samples, sample => sample.localDate)].map(
     ([localDate, daySamples]) => {
       const values = daySamples.map(sample => sample.value);
-      return { localDate, values, value: Math.min(...values) };
+      const dayIndex = countDaysBetween(samples[0].localDate, localDate);
+      return { localDate, dayIndex, values, value: Math.min(...values) };
     },
   );
 }
 
 /** Recorded days up to the latest reset count as the reset's value. Null with too few days. */
-function calculateRollingBaseline(localDate, earlierDays, resets) {
-  const startDate = addDays(localDate, -WINDOW_START_OFFSET_DAYS);
-  const endDate = addDays(localDate, -WINDOW_END_OFFSET_DAYS);
+function calculateRollingBaseline(
+  { localDate, dayIndex },
+  earlierDays,
+  resets,
+) {
   const windowDays = earlierDays.filter(
-    day => day.localDate >= startDate && day.localDate <= endDate,
+    day =>
+      day.dayIndex >= dayIndex - WINDOW_START_OFFSET_DAYS &&
+      day.dayIndex <= dayIndex - WINDOW_END_OFFSET_DAYS,
   );
   if (windowDays.length < MIN_RECORDED_DAY_COUNT) {
     return null;
@@ -64,7 +69,7 @@ function isChangeStart(rule, day, previousDay, baseline) {
   }
   return (
     !rule.needsTwoDays ||
-    (previousDay.localDate === addDays(day.localDate, -1) &&
+    (previousDay.dayIndex === day.dayIndex - 1 &&
       rule.meetsThreshold(previousDay.value, baseline))
   );
 }
@@ -84,7 +89,7 @@ function findChangeBaseline({
   if (isChangeContinued) {
     return frozenBaseline;
   }
-  const baseline = calculateRollingBaseline(day.localDate, earlierDays, resets);
+  const baseline = calculateRollingBaseline(day, earlierDays, resets);
   return isChangeStart(rule, day, earlierDays.at(-1), baseline)
     ? baseline
     : null;

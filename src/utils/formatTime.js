@@ -1,8 +1,12 @@
-import dayjs from 'dayjs';
-
-/** Formats 'HH:mm' as "8:05 PM" (with a no-break space), or as "20:05" on a 24-hour clock. */
+/**
+ * Formats 'HH:mm' as "8:05 PM" (with a no-break space), or as "20:05" on a 24-hour clock. It runs
+ * for every listed record, where dayjs is too slow.
+ */
 export function formatTime(localTime, is24HourClock) {
-  return is24HourClock
-    ? localTime
-    : dayjs(`2000-01-01T${localTime}`).format('h:mm\u00A0A');
+  if (is24HourClock) {
+    return localTime;
+  }
+  const [hourText, minuteText] = localTime.split(':');
+  const hour = Number(hourText);
+  return `${hour % 12 || 12}:${minuteText}\u00A0${hour < 12 ? 'AM' : 'PM'}`;
 }

@@ -25,9 +25,5 @@ function renderValue(value) {
  * joined; null, undefined and false render nothing. `String(result)` gives the source.
  */
 export function html(literals, ...values) {
-  return new Markup(
-    literals
-      .map((literal, index) => literal + renderValue(values[index]))
-      .join(''),
-  );
+  return new Markup(String.raw({ raw: literals }, ...values.map(renderValue)));
 }

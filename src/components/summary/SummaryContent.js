@@ -1,4 +1,4 @@
-import { useDeferredValue } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { formatQuestion } from '../../utils/summary/formatOverview';
 import { BulletList } from '../common/BulletList';
 import { Card } from '../common/Card';
@@ -8,7 +8,7 @@ import { SummaryHeader } from './SummaryHeader';
 import { SummarySection } from './SummarySection';
 
 /** The sections of `summary`, in the order of the PDF. */
-export function SummaryContent({ summary }) {
+export const SummaryContent = memo(function SummaryContentView({ summary }) {
   // The sections below the first screenful render after it has been drawn.
   const deferredSummary = useDeferredValue(summary, null);
   return (
@@ -29,4 +29,4 @@ export function SummaryContent({ summary }) {
       {deferredSummary && <SummaryDetails summary={deferredSummary} />}
     </>
   );
-}
+});
