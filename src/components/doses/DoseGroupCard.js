@@ -1,9 +1,13 @@
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { SPACING } from '../../config/layout';
 import { getLocalDate } from '../../domain/dates';
-import { getDoseStatus, isDoseOpen } from '../../domain/doseStatus';
+import {
+  getDoseStatus,
+  isDoseOpen,
+  isDoseRecorded,
+} from '../../domain/doseStatus';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -45,6 +49,12 @@ function GroupHeader({ doses, timeText, now, isExpanded, onToggle }) {
   );
 }
 
+/** With `isDeferred`, the item shows a change after the group's header does, as for "All taken". */
+function GroupItem({ dose, isDeferred, ...itemProps }) {
+  const deferredDose = useDeferredValue(dose);
+  return <DoseItem dose={isDeferred ? deferredDose : dose} {...itemProps} />;
+}
+
 /** The doses of one time. Several doses collapse under a header unless the group `isProminent`. */
 function DoseGroupCardView({ doses, medications, isProminent, now, actions }) {
   const formatTime = useTimeFormatter();
@@ -58,6 +68,7 @@ function DoseGroupCardView({ doses, medications, isProminent, now, actions }) {
   const missedDoses = visibleDoses.filter(
     dose => getDoseStatus(dose, now) === 'missed',
   );
+  const isGroupRecorded = !isAlone && doses.every(isDoseRecorded);
 
   return (
     <ListCard>
@@ -95,12 +106,13 @@ function DoseGroupCardView({ doses, medications, isProminent, now, actions }) {
         </View>
       )}
       {visibleDoses.map(dose => (
-        <DoseItem
+        <GroupItem
           key={dose.id}
           dose={dose}
           medication={medications.find(({ id }) => id === dose.medicationId)}
           timeText={timeText}
           isAlone={isAlone}
+          isDeferred={isGroupRecorded}
           now={now}
           actions={actions}
         />
