@@ -5,11 +5,12 @@ const { SCREEN_STATES } = require('./states');
 test.use({ viewport: { width: 320, height: 568 } });
 
 for (const [stateName, text, buttonName] of [
+  ['breathing-finish-unsaved', 'follow your action plan', 'Done'],
   ['inhaler-step-wait-running', 'If you were prescribed', 'Repeat the steps'],
   ['onboarding-1-welcome', 'Call your local emergency number', 'I understand'],
   ['settings-backup', 'It has no password', 'Save backup file'],
 ]) {
-  test(`"${buttonName}" is never on screen without its warning`, async ({
+  test(`${stateName} shows its warning together with "${buttonName}"`, async ({
     page,
   }) => {
     await openState(

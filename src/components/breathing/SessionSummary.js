@@ -37,15 +37,6 @@ export function SessionSummary({ plan, session }) {
 
   return (
     <>
-      {session.hasSaveFailed && (
-        <Notice tone="amber" message={SESSION_NOT_SAVED_MESSAGE} isAlert>
-          <Button
-            label="Save again"
-            variant="surface"
-            onPress={session.retrySave}
-          />
-        </Notice>
-      )}
       <View style={styles.summary}>
         {!isLargeText && (
           <View style={styles.mascot}>
@@ -64,6 +55,15 @@ export function SessionSummary({ plan, session }) {
           {formatSessionResult({ ...result, technique: plan.technique.id })}
         </AppText>
       </View>
+      {session.hasSaveFailed && (
+        <Notice tone="amber" message={SESSION_NOT_SAVED_MESSAGE} isAlert>
+          <Button
+            label="Save again"
+            variant="surface"
+            onPress={session.retrySave}
+          />
+        </Notice>
+      )}
     </>
   );
 }
