@@ -19,7 +19,7 @@ export function useScheduleSync({ isOnboarded, isSplashFinished }) {
   );
 
   useEffect(() => {
-    // After a long absence the sync stores many doses, so it lets Today's first reads go ahead.
+    // After a long absence the sync stores many doses, so it runs after Today's first queries.
     if (isOnboarded && isAppActive && isSplashFinished) {
       syncDoseEvents();
     } else if (isOnboarded && !isAppActive) {

@@ -7,11 +7,12 @@ import { getLatestFoodProduct } from '../database/foodProductRepository';
 import { getQuitState } from '../database/quitRepository';
 import { getLatestReading } from '../database/readingRepository';
 import { getLatestSputumEntry } from '../database/sputumRepository';
+import { getMonthRange } from '../domain/calendar';
 import { getExacerbationYearRange } from '../domain/exacerbations';
 
 /** Loads the latest record of each My COPD tool together, so that the screen renders once. */
 export async function loadToolOverview({ database }, today) {
-  const monthRange = { startDate: `${today.slice(0, 7)}-01`, endDate: today };
+  const monthRange = { ...getMonthRange(today), endDate: today };
   return {
     actionPlan: await getActionPlan(database),
     monthCheckIns: await listCheckInsByDateRange(database, monthRange),

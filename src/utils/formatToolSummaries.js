@@ -20,9 +20,9 @@ function formatPlanSummary({ actionPlan, monthCheckIns }, today) {
   if (todayCheckIn) {
     return `Today: ${formatCheckInZone(todayCheckIn)}`;
   }
-  return actionPlan && !isActionPlanEmpty(actionPlan)
-    ? formatUpdate(actionPlan, today)
-    : 'Fill it in with your care team';
+  return isActionPlanEmpty(actionPlan)
+    ? 'Fill it in with your care team'
+    : formatUpdate(actionPlan, today);
 }
 
 function formatSputumColor({ color, blood }) {

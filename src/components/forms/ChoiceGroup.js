@@ -7,7 +7,7 @@ import { FieldFrame } from './FieldFrame';
 
 const MAX_COMPACT_LABEL_LENGTH = 7;
 
-// A row without room for the check mark would wrap on selection, and move options under the finger.
+// A row without room for the check mark would wrap on selection, and shift the other options.
 function canUseRow(options, { isCompact, isLargeText }) {
   const isShortPair =
     options.length === 2 &&

@@ -85,9 +85,7 @@ export function StepPlayer({ device, isNarrated, onMute }) {
         <CoachStep device={device} stepIndex={stepIndex} />
       )}
       {/* In the footer, these would cover the step's text on a small phone. */}
-      {timer && (
-        <StepTimer key={stepIndex} {...timer} isNarrated={isNarrated} />
-      )}
+      {timer && <StepTimer {...timer} isNarrated={isNarrated} />}
       {repeatFromStepId && (
         <Button
           label="Repeat the steps"

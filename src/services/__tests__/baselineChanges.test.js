@@ -9,7 +9,10 @@ import {
   RESCUE_INHALER,
 } from '../../../test/factories/medications';
 import { createReading } from '../../../test/factories/trackers';
+import { getBaselineCheckpoint } from '../../database/baselineRepository';
 import { replaceCheckIns } from '../../database/checkInRepository';
+import { deleteMedication } from '../../database/medicationRepository';
+import { deleteUse, getUse } from '../../database/medicationUseRepository';
 import { deleteReading, saveReading } from '../../database/readingRepository';
 import { getInstant, getTrailingRange, listDates } from '../../domain/dates';
 import { listBaselineChanges, syncBaselineChanges } from '../baselineChanges';
@@ -182,5 +185,27 @@ describe('an edit before the checkpoint', () => {
       checkIns: [],
     });
     expect(await syncBaselineChanges(services, TODAY)).toEqual([]);
+  });
+});
+
+describe('deleting a use before the checkpoint', () => {
+  const laterDate = '2027-04-01';
+
+  test.each([
+    ['by itself', use => deleteUse(services.database, use.id)],
+    [
+      'with its medication',
+      use => deleteMedication(services.database, use.medicationId),
+    ],
+  ])('%s deletes the checkpoint', async (_, deleteRecord) => {
+    await addTwoUsesToday({ isRescue: true });
+    await syncBaselineChanges(services, laterDate);
+    expect(
+      await getBaselineCheckpoint(services.database, laterDate),
+    ).not.toBeNull();
+    await deleteRecord(await getUse(services.database, '07:00'));
+    expect(
+      await getBaselineCheckpoint(services.database, laterDate),
+    ).toBeNull();
   });
 });
