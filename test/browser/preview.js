@@ -35,8 +35,8 @@ function waitUntilSettled(page) {
   }, QUIET_PERIOD_MS);
 }
 
-/** Opens the preview with `query` over DEFAULT_QUERY. A null value removes the parameter. */
-async function openPreview(page, query = {}) {
+/** Loads the preview with `query` over DEFAULT_QUERY. A null value removes the parameter. */
+async function navigateToPreview(page, query) {
   const entries = Object.entries({ ...DEFAULT_QUERY, ...query })
     .filter(([, value]) => value !== null)
     .map(([name, value]) => [
@@ -46,6 +46,11 @@ async function openPreview(page, query = {}) {
   await page.goto(`${getPreviewUrl()}?${new URLSearchParams(entries)}`, {
     timeout: LOAD_TIMEOUT_MS,
   });
+}
+
+/** Like navigateToPreview, and resolves once the first screen has settled. */
+async function openPreview(page, query) {
+  await navigateToPreview(page, query);
   await page
     .locator('#root [role]')
     .first()
@@ -108,6 +113,7 @@ module.exports = {
   collectErrors,
   CONTEXT_OPTIONS,
   fillField,
+  navigateToPreview,
   openPreview,
   openState,
   pickValue,
