@@ -4,13 +4,14 @@ import { ErrorBoundary } from '../components/app/ErrorBoundary';
 import { Splash } from '../components/app/Splash';
 import { SystemEvents } from '../components/app/SystemEvents';
 import { useAppTheme } from '../context/ThemeContext';
+import { useTodayPrefetch } from '../hooks/useTodayPrefetch';
 import { useGetPreferencesQuery } from '../store/preferencesApi';
 import { useGetProfileQuery } from '../store/profileApi';
 import { RootNavigator } from './RootNavigator';
 
 /**
- * Loads the profile behind the splash, then shows onboarding, the app or the recovery screen. A
- * `requestedRoute` skips the splash, and is set to null once it is open.
+ * Loads the profile and Today behind the splash, then shows onboarding, the app or the recovery
+ * screen. A `requestedRoute` skips the splash, and is set to null once it is open.
  */
 export function AppNavigation({ requestedRoute, onRouteRequest }) {
   const { colors } = useAppTheme();
@@ -21,7 +22,10 @@ export function AppNavigation({ requestedRoute, onRouteRequest }) {
   if (requestedRoute && !isSplashFinished) {
     finishSplash();
   }
-  const isLoaded = !profileQuery.isLoading && !preferencesQuery.isLoading;
+  const isOnboarded = Boolean(profileQuery.data);
+  const isPrefetching = useTodayPrefetch(isOnboarded && !isSplashFinished);
+  const isLoaded =
+    !profileQuery.isLoading && !preferencesQuery.isLoading && !isPrefetching;
 
   function renderNavigator(mode, failure) {
     return (
@@ -46,13 +50,13 @@ export function AppNavigation({ requestedRoute, onRouteRequest }) {
         onRetry: () => profileQuery.refetch(),
       });
     }
-    return renderNavigator(profileQuery.data ? 'main' : 'onboarding');
+    return renderNavigator(isOnboarded ? 'main' : 'onboarding');
   }
 
   return (
     <>
       <SystemEvents
-        isOnboarded={Boolean(profileQuery.data)}
+        isOnboarded={isOnboarded}
         isSplashFinished={isSplashFinished}
         onRouteRequest={onRouteRequest}
       />

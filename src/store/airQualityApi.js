@@ -4,7 +4,7 @@ import { baseApi } from './baseApi';
 import { externalApi } from './externalApi';
 import { invalidateWhenSettled } from './invalidateWhenSettled';
 
-export const { useGetLatestAirReadingQuery } = baseApi.injectEndpoints({
+export const airQualityApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getLatestAirReading: build.query({
       query: () => services => getLatestAirReading(services.database),
@@ -12,6 +12,8 @@ export const { useGetLatestAirReadingQuery } = baseApi.injectEndpoints({
     }),
   }),
 });
+
+export const { useGetLatestAirReadingQuery } = airQualityApi;
 
 export const { useRefreshAirReadingQuery, useLazyRefreshAirReadingQuery } =
   externalApi.injectEndpoints({

@@ -5,11 +5,7 @@ import {
 import { syncBaselineChanges } from '../services/baselineChanges';
 import { baseApi } from './baseApi';
 
-export const {
-  useListTodayBaselineChangesQuery,
-  useSaveBaselineResetsMutation,
-  useDeleteBaselineResetsMutation,
-} = baseApi.injectEndpoints({
+export const baselineApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listTodayBaselineChanges: build.query({
       query: today => services => syncBaselineChanges(services, today),
@@ -28,3 +24,9 @@ export const {
     }),
   }),
 });
+
+export const {
+  useListTodayBaselineChangesQuery,
+  useSaveBaselineResetsMutation,
+  useDeleteBaselineResetsMutation,
+} = baselineApi;

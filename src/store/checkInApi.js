@@ -2,11 +2,7 @@ import { getCheckIn, replaceCheckIns } from '../database/checkInRepository';
 import { saveCheckIn } from '../services/saveCheckIn';
 import { baseApi } from './baseApi';
 
-export const {
-  useGetCheckInQuery,
-  useSaveCheckInMutation,
-  useReplaceCheckInsMutation,
-} = baseApi.injectEndpoints({
+export const checkInApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getCheckIn: build.query({
       query: localDate => services => getCheckIn(services.database, localDate),
@@ -23,3 +19,9 @@ export const {
     }),
   }),
 });
+
+export const {
+  useGetCheckInQuery,
+  useSaveCheckInMutation,
+  useReplaceCheckInsMutation,
+} = checkInApi;

@@ -33,16 +33,7 @@ async function showRecordOptimistically(
   await queryFulfilled.catch(() => patches.forEach(patch => patch.undo()));
 }
 
-export const {
-  useListDosesQuery,
-  useListDosesByIdsQuery,
-  useListDoseHistoryQuery,
-  useGetLastTakenDoseQuery,
-  useRecordDosesMutation,
-  useSyncDoseEventsMutation,
-  useGetTimeZoneStateQuery,
-  useMarkTimeZoneChangeSeenMutation,
-} = baseApi.injectEndpoints({
+export const doseApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listDoses: build.query({
       query: range => services => listDoses(services, range),
@@ -82,3 +73,14 @@ export const {
     }),
   }),
 });
+
+export const {
+  useListDosesQuery,
+  useListDosesByIdsQuery,
+  useListDoseHistoryQuery,
+  useGetLastTakenDoseQuery,
+  useRecordDosesMutation,
+  useSyncDoseEventsMutation,
+  useGetTimeZoneStateQuery,
+  useMarkTimeZoneChangeSeenMutation,
+} = doseApi;

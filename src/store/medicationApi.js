@@ -6,13 +6,7 @@ import {
 import { addMedication, changeMedication } from '../services/medications';
 import { baseApi } from './baseApi';
 
-export const {
-  useListMedicationsQuery,
-  useGetMedicationQuery,
-  useAddMedicationMutation,
-  useChangeMedicationMutation,
-  useEraseMedicationMutation,
-} = baseApi.injectEndpoints({
+export const medicationApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listMedications: build.query({
       query: () => services => listMedications(services.database),
@@ -41,3 +35,11 @@ export const {
     }),
   }),
 });
+
+export const {
+  useListMedicationsQuery,
+  useGetMedicationQuery,
+  useAddMedicationMutation,
+  useChangeMedicationMutation,
+  useEraseMedicationMutation,
+} = medicationApi;

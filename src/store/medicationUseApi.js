@@ -8,14 +8,7 @@ import { baseApi } from './baseApi';
 
 const USE_AND_SUPPLY_TAGS = ['MedicationUse', 'Medication'];
 
-export const {
-  useListUsesQuery,
-  useListUseHistoryQuery,
-  useGetUseQuery,
-  useLogUseMutation,
-  useSaveUseMutation,
-  useRemoveUseMutation,
-} = baseApi.injectEndpoints({
+export const medicationUseApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listUses: build.query({
       query: range => services => listUsesByDateRange(services.database, range),
@@ -43,3 +36,12 @@ export const {
     }),
   }),
 });
+
+export const {
+  useListUsesQuery,
+  useListUseHistoryQuery,
+  useGetUseQuery,
+  useLogUseMutation,
+  useSaveUseMutation,
+  useRemoveUseMutation,
+} = medicationUseApi;

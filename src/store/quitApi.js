@@ -5,11 +5,7 @@ import {
 } from '../database/quitRepository';
 import { baseApi } from './baseApi';
 
-export const {
-  useGetQuitStateQuery,
-  useSaveQuitStateMutation,
-  useDeleteQuitStateMutation,
-} = baseApi.injectEndpoints({
+export const quitApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getQuitState: build.query({
       query: () => services => getQuitState(services.database),
@@ -26,3 +22,9 @@ export const {
     }),
   }),
 });
+
+export const {
+  useGetQuitStateQuery,
+  useSaveQuitStateMutation,
+  useDeleteQuitStateMutation,
+} = quitApi;

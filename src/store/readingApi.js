@@ -10,15 +10,7 @@ import {
 import { baseApi } from './baseApi';
 import { HISTORY_PAGING } from './historyPaging';
 
-export const {
-  useGetReadingQuery,
-  useGetLatestFlowQuery,
-  useListReadingsQuery,
-  useGetChartRecordsQuery,
-  useListReadingPagesInfiniteQuery,
-  useSaveReadingMutation,
-  useDeleteReadingMutation,
-} = baseApi.injectEndpoints({
+export const readingApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getReading: build.query({
       query: id => services => getReading(services.database, id),
@@ -60,3 +52,13 @@ export const {
     }),
   }),
 });
+
+export const {
+  useGetReadingQuery,
+  useGetLatestFlowQuery,
+  useListReadingsQuery,
+  useGetChartRecordsQuery,
+  useListReadingPagesInfiniteQuery,
+  useSaveReadingMutation,
+  useDeleteReadingMutation,
+} = readingApi;

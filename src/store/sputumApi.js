@@ -9,14 +9,7 @@ import {
 import { baseApi } from './baseApi';
 import { HISTORY_PAGING } from './historyPaging';
 
-export const {
-  useGetSputumEntryQuery,
-  useGetPrecedingColorRunQuery,
-  useListSputumEntriesQuery,
-  useListSputumPagesInfiniteQuery,
-  useSaveSputumEntryMutation,
-  useDeleteSputumEntryMutation,
-} = baseApi.injectEndpoints({
+export const sputumApi = baseApi.injectEndpoints({
   endpoints: build => ({
     getSputumEntry: build.query({
       query: id => services => getSputumEntry(services.database, id),
@@ -50,3 +43,12 @@ export const {
     }),
   }),
 });
+
+export const {
+  useGetSputumEntryQuery,
+  useGetPrecedingColorRunQuery,
+  useListSputumEntriesQuery,
+  useListSputumPagesInfiniteQuery,
+  useSaveSputumEntryMutation,
+  useDeleteSputumEntryMutation,
+} = sputumApi;

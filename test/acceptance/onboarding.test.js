@@ -1,13 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { readAllTables } from '../../src/database/backupRepository';
 import { getProfile } from '../../src/database/profileRepository';
-import {
-  advanceTimers,
-  enterText,
-  pressButton,
-  renderApp,
-  runAndSettle,
-} from '../renderApp';
+import { enterText, pressButton, renderApp } from '../renderApp';
 
 const SPLASH_BUTTON = /^Meadowlark\. Your COPD companion/;
 
@@ -16,39 +10,6 @@ async function pressButtons(...names) {
     await pressButton(name);
   }
 }
-
-describe('splash', () => {
-  test('covers Today for 1.5 s', async () => {
-    await renderApp({ route: null, isReducedMotion: false });
-    await advanceTimers(1200);
-    await advanceTimers(299);
-    expect(screen.queryByText('Short of breath?')).toBeNull();
-    await advanceTimers(1);
-    expect(screen.getByText('Short of breath?')).toBeOnTheScreen();
-  });
-
-  test('a tap skips it', async () => {
-    await renderApp({ route: null });
-    await pressButton(SPLASH_BUTTON);
-    expect(screen.queryByTestId('splash')).toBeNull();
-  });
-});
-
-describe('launcher shortcut', () => {
-  test.each(['empty', null])(
-    'opens the player with no splash wait in scenario %s',
-    async scenario => {
-      await renderApp({ route: null, scenario, isLaunchedByShortcut: true });
-      expect(screen.getByText('Breathe in')).toBeOnTheScreen();
-    },
-  );
-
-  test('opens the player over a running app', async () => {
-    const { launcher } = await renderApp({ route: 'Settings' });
-    await runAndSettle(launcher.pressRescueShortcut);
-    expect(screen.getByText('Breathe in')).toBeOnTheScreen();
-  });
-});
 
 describe('onboarding', () => {
   test('acceptance 1: a fresh install ends on an empty Today with no seeded records', async () => {

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import {
   Image,
   Pressable,
@@ -20,7 +20,7 @@ const HOLD_DURATION_MS = 1200;
 const EXIT_DURATION_MS = 300;
 
 /** The painted meadow. It stays until the app `isLoaded` and 1.5 s have passed, or until a tap. */
-export function Splash({ isLoaded, onFinish }) {
+export const Splash = memo(function SplashView({ isLoaded, onFinish }) {
   const { isReducedMotion } = useAppTheme();
   const { height } = useWindowDimensions();
   const [isHoldOver, setIsHoldOver] = useState(false);
@@ -78,7 +78,7 @@ export function Splash({ isLoaded, onFinish }) {
       </Pressable>
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   splash: {

@@ -15,12 +15,17 @@ import { FocusedStatusBar } from './FocusedStatusBar';
 
 /**
  * The frame of a screen that starts with a picture `banner`; `children` scroll on a sheet below it.
- * A new `scrollKey` scrolls back to the banner.
+ * A new `scrollKey` scrolls back to the banner. With `isContentDeferred`, the banner renders first.
  */
-export function BannerScreen({ banner, scrollKey, children }) {
+export function BannerScreen({
+  banner,
+  scrollKey,
+  isContentDeferred = true,
+  children,
+}) {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const isContentMounted = useDeferredMount();
+  const isContentMounted = useDeferredMount(isContentDeferred);
   const scrollViewRef = useRef(null);
   const [isScrolled, setIsScrolled] = useState(false);
   const backgroundStyle = { backgroundColor: colors.background };

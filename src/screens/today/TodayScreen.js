@@ -16,10 +16,15 @@ import { TodayDoses } from '../../components/today/TodayDoses';
 import { QuickLogLinks } from '../../components/trackers/QuickLogLinks';
 import { useAppTheme } from '../../context/ThemeContext';
 
-export function TodayScreen() {
+export function TodayScreen({ navigation }) {
   const { isLargeText } = useAppTheme();
+  // A launch is fastest in one render, unless it opens another screen above Today.
+  const isContentDeferred = !navigation.isFocused();
   return (
-    <BannerScreen banner={<TodayBanner />}>
+    <BannerScreen
+      banner={<TodayBanner />}
+      isContentDeferred={isContentDeferred}
+    >
       <RescueButton />
       <GetHelpButton />
       <TodayClinicianReminder />
