@@ -61,10 +61,11 @@ function assertSameNames(subject, names, expectedNames) {
 
 function insertRows(transaction, { tableName, columns }, fileColumns, rows) {
   return transaction.runStatement(
-    `WITH source AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?))
+    `WITH source AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(CAST(? AS TEXT)))
      INSERT INTO ${tableName}
      SELECT ${columns.map(column => `jsonb_extract(cells, '$[${fileColumns.indexOf(column)}]')`)} FROM source`,
-    [JSON.stringify(rows)],
+    // Bytes are copied into SQLite, where a string would be transcoded on the way.
+    [new TextEncoder().encode(JSON.stringify(rows))],
   );
 }
 
