@@ -1,9 +1,6 @@
 import { useRef, useState } from 'react';
-import {
-  usePrintDocumentMutation,
-  useShareDocumentMutation,
-} from '../../store/documentApi';
-import { TRIGGER_ONLY } from '../../store/hookOptions';
+import { useServices } from '../../context/ServicesContext';
+import { sharePdf } from '../../services/sharePdf';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { Notice } from '../common/Notice';
@@ -16,24 +13,35 @@ const FAILURE_MESSAGES = {
 };
 
 /**
- * Print and Share PDF buttons. `renderHtml(services)` returns the document's source, or a promise
- * of it. `fileName` includes the .pdf extension, and `title` names the share sheet.
+ * Print and Share PDF buttons. `renderHtml()` returns the document's source. `fileName` includes
+ * the .pdf extension, and `title` names the share sheet.
  */
 export function DocumentActions({ renderHtml, fileName, title }) {
-  const [printDocument] = usePrintDocumentMutation(TRIGGER_ONLY);
-  const [shareDocument] = useShareDocumentMutation(TRIGGER_ONLY);
+  const services = useServices();
   const [{ pendingAction, failedAction }, setStatus] = useState({});
   // Two taps can arrive before the render that disables the buttons.
   const isRunning = useRef(false);
 
-  async function runAction(action, startMutation) {
+  function printDocument() {
+    return services.printer.printHtml(renderHtml());
+  }
+
+  function shareDocument() {
+    return sharePdf(services, { html: renderHtml(), fileName, title });
+  }
+
+  async function runAction(action, exportDocument) {
     if (isRunning.current) {
       return;
     }
     isRunning.current = true;
     setStatus({ pendingAction: action });
-    const { error } = await startMutation({ renderHtml, fileName, title });
-    setStatus(error ? { failedAction: action } : {});
+    try {
+      await exportDocument();
+      setStatus({});
+    } catch {
+      setStatus({ failedAction: action });
+    }
     isRunning.current = false;
   }
 
