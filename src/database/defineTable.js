@@ -54,7 +54,6 @@ export function defineTable(
   }
 
   return {
-    parseRow,
     selectRecords,
 
     /** Returns the first matching record, or null. */

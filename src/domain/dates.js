@@ -44,6 +44,10 @@ export function countDaysBetween(startDate, endDate) {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
 
+export function getDayOfMonth(localDate) {
+  return Number(localDate.slice(8));
+}
+
 /** Returns 0 for Sunday to 6 for Saturday. */
 export function getWeekday(localDate) {
   return new Date(localDate).getUTCDay();

@@ -1,3 +1,4 @@
+import { groupBy } from './collections';
 import { HOUR_MS } from './dates';
 
 export const DUE_WINDOW_MS = 2 * HOUR_MS;
@@ -17,6 +18,11 @@ export function getDoseStatus(dose, now) {
   return dose.isInTimeZoneGap || now >= dose.scheduledAt + DUE_WINDOW_MS
     ? 'missed'
     : 'due';
+}
+
+/** Returns a Map from each result of getDoseStatus that occurs to its doses. */
+export function groupDosesByStatus(doses, now) {
+  return groupBy(doses, dose => getDoseStatus(dose, now));
 }
 
 /** An open dose is upcoming or due. Every other dose is history, which an edit never changes. */

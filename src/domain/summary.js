@@ -1,7 +1,7 @@
 /** The summary object that the preview and the PDF both render. A statistic without data is null. */
 import { groupBy, sortBy } from './collections';
 import { groupRecordsByDay } from './dailyRecords';
-import { getDoseStatus, isDoseRecorded } from './doseStatus';
+import { groupDosesByStatus, isDoseRecorded } from './doseStatus';
 import { isLowSpo2 } from './readings';
 import { calculateMean, calculateMedian } from './statistics';
 import { summarizeMedications } from './summaryMedications';
@@ -77,8 +77,7 @@ export function createSummary({
 }) {
   const listZoneDates = zone =>
     listDistinctDates(checkIns.filter(checkIn => checkIn.peakZone === zone));
-  const listDosesByStatus = status =>
-    doses.filter(dose => getDoseStatus(dose, now) === status);
+  const dosesByStatus = groupDosesByStatus(doses, now);
   const rescueUses = uses.filter(use => use.isRescue);
   return {
     createdAt: now,
@@ -124,8 +123,8 @@ export function createSummary({
       sputumEntries,
       uses,
       rescueUses,
-      missedDoses: listDosesByStatus('missed'),
-      skippedDoses: listDosesByStatus('skipped'),
+      missedDoses: dosesByStatus.get('missed') ?? [],
+      skippedDoses: dosesByStatus.get('skipped') ?? [],
       baselineChanges,
     }),
   };

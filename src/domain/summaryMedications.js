@@ -1,5 +1,5 @@
 import { groupBy, sortBy } from './collections';
-import { getDoseStatus } from './doseStatus';
+import { groupDosesByStatus } from './doseStatus';
 
 /** Merges consecutive doses or uses with the same dose text into `{ doseText, startDate, endDate }`. */
 function listDoseRuns(intakes) {
@@ -16,8 +16,8 @@ function listDoseRuns(intakes) {
 
 /** Returns null when every dose is still upcoming or due, since those are not in `totalCount`. */
 function countDoses(doses, now) {
-  const countStatus = status =>
-    doses.filter(dose => getDoseStatus(dose, now) === status).length;
+  const dosesByStatus = groupDosesByStatus(doses, now);
+  const countStatus = status => dosesByStatus.get(status)?.length ?? 0;
   const takenCount = countStatus('taken');
   const skippedCount = countStatus('skipped');
   const missedCount = countStatus('missed');

@@ -11,6 +11,9 @@ class Markup {
 }
 
 function renderValue(value) {
+  if (typeof value === 'number') {
+    return value;
+  }
   if (Array.isArray(value)) {
     return value.map(renderValue).join('');
   }

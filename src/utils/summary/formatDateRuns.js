@@ -1,10 +1,10 @@
-import { addDays } from '../../domain/dates';
+import { addDays, getDayOfMonth } from '../../domain/dates';
 import { formatShortDate } from '../formatDate';
 
 /** "Mar 8", or "8" when `previousDate` has already named the month. */
 function formatFollowingDate(localDate, previousDate) {
   return localDate.slice(0, 7) === previousDate?.slice(0, 7)
-    ? String(Number(localDate.slice(8)))
+    ? String(getDayOfMonth(localDate))
     : formatShortDate(localDate);
 }
 

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { NONE_RECORDED, OXYGEN_USE_LABELS } from '../../content/summary';
+import { getDayOfMonth } from '../../domain/dates';
 import { html } from '../html';
 import { layoutFigure } from './layoutFigure';
 
@@ -11,14 +12,16 @@ const PANEL_PADDING = 3;
 const BAR_WIDTH = 11;
 
 function renderDateAxis({ days }, { getX, dayWidth }, height) {
-  const dates = days.map(day => dayjs(day.localDate));
-  const monthNames = [...new Set(dates.map(date => date.format('MMM')))];
+  const months = new Set(days.map(day => day.localDate.slice(0, 7)));
+  const monthNames = [...months].map(month =>
+    dayjs(`${month}-01`).format('MMM'),
+  );
   const y = DATE_AXIS_HEIGHT - PANEL_PADDING;
   return [
     html`<text class="end strong" x="-4" y="${y}"
       >${monthNames.join('–')}</text
     >`,
-    dates.map((date, index) => [
+    days.map(({ localDate }, index) => [
       index % 2 === 0 &&
         html`<rect
           class="stripe"
@@ -26,7 +29,9 @@ function renderDateAxis({ days }, { getX, dayWidth }, height) {
           width="${dayWidth}"
           height="${height}"
         />`,
-      html`<text x="${getX(index)}" y="${y}">${date.date()}</text>`,
+      html`<text x="${getX(index)}" y="${y}"
+        >${getDayOfMonth(localDate)}</text
+      >`,
     ]),
   ];
 }
