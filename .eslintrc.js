@@ -28,6 +28,8 @@ module.exports = {
   extends: '@react-native',
   plugins: ['import'],
   env: { es2022: true },
+  // Hermes has it, and React Native's ESLint configuration does not list it.
+  globals: { TextEncoder: 'readonly' },
   ignorePatterns: ['android/', 'ios/', 'build/', 'coverage/', '!.*.js'],
   settings: { 'import/ignore': ['node_modules'] },
   rules: {
