@@ -12,6 +12,10 @@ console.warn = (message, ...details) => {
   }
 };
 
+// React Native's Jest preset lacks these two globals of the phones.
+global.requestIdleCallback = callback => setTimeout(callback);
+global.cancelIdleCallback = timeoutId => clearTimeout(timeoutId);
+
 let consoleErrorSpy;
 
 beforeEach(() => {

@@ -6,6 +6,7 @@ import {
 import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { InertProvider } from '../context/InertContext';
 import { useSnackbar } from '../context/SnackbarContext';
 import { useAppTheme } from '../context/ThemeContext';
 import { RecoveryScreen } from '../screens/RecoveryScreen';
@@ -50,6 +51,8 @@ export function RootNavigator({
   const showSnackbar = useSnackbar();
   const stackDepthRef = useRef(1);
   const [isReady, setIsReady] = useState(false);
+  // Without an animation, the stack discards a detached screen's layout, which slows going back.
+  const areCoveredScreensAttached = isReducedMotion;
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -82,6 +85,15 @@ export function RootNavigator({
     stackDepthRef.current = routes.length;
   }
 
+  // A hardware keyboard can reach the controls of any attached screen.
+  function renderScreenLayout({ children }) {
+    return (
+      <InertProvider isEnabled={areCoveredScreensAttached}>
+        {children}
+      </InertProvider>
+    );
+  }
+
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -99,7 +111,9 @@ export function RootNavigator({
           headerShown: false,
           cardStyle: styles.card,
           animation: isReducedMotion ? 'none' : undefined,
+          detachPreviousScreen: !areCoveredScreensAttached,
         }}
+        screenLayout={renderScreenLayout}
       >
         {failure && (
           <Stack.Screen name="Recovery">

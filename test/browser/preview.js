@@ -17,7 +17,7 @@ const CONTEXT_OPTIONS = {
   reducedMotion: 'reduce',
 };
 
-/** Resolves once the DOM has stopped changing and its images are decoded. */
+/** Resolves once the page is idle, its DOM has stopped changing and its images are decoded. */
 function waitUntilSettled(page) {
   return page.evaluate(async quietPeriodMs => {
     let previousHtml;
@@ -28,7 +28,9 @@ function waitUntilSettled(page) {
     ) {
       previousHtml = document.body.innerHTML;
       await new Promise(resolve =>
-        requestAnimationFrame(() => setTimeout(resolve, quietPeriodMs)),
+        requestIdleCallback(() => setTimeout(resolve, quietPeriodMs), {
+          timeout: 1000,
+        }),
       );
     }
     await Promise.allSettled([...document.images].map(image => image.decode()));

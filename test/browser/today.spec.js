@@ -1,6 +1,6 @@
 const { expect, test } = require('@playwright/test');
 const { getPreviewUrl } = require('../../scripts/lib/devServer');
-const { openPreview } = require('./preview');
+const { clickButton, openPreview, waitUntilSettled } = require('./preview');
 
 for (const fontScale of [1, 1.3, 2, 3.571]) {
   test(`"Short of breath?" is on the first screenful of a small phone at fontScale ${fontScale}`, async ({
@@ -21,6 +21,16 @@ test('content keeps a readable width on a tablet', async ({ page }) => {
     .getByRole('button', { name: 'Short of breath?' })
     .boundingBox();
   expect(width).toBeLessThanOrEqual(640);
+});
+
+test('keyboard focus skips Today while another screen covers it', async ({
+  page,
+}) => {
+  await openPreview(page, { screen: 'Today' });
+  await clickButton(page, 'Settings');
+  await waitUntilSettled(page);
+  await page.keyboard.press('Tab');
+  await expect(page.getByRole('button', { name: 'Back' })).toBeFocused();
 });
 
 test('the wide preview applies its clock control to the framed app', async ({

@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { useIsInert } from '../../context/InertContext';
 
 /** A pressable container that dims while it is pressed. */
 export function Touchable({
@@ -8,11 +9,12 @@ export function Touchable({
   style,
   ...pressableProps
 }) {
+  const isInert = useIsInert();
   return (
     <Pressable
       role={role}
       aria-label={label}
-      disabled={isDisabled}
+      disabled={isDisabled || isInert}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...pressableProps}
     />

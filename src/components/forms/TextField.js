@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { MIN_CONTROL_HEIGHT, RADIUS, SPACING } from '../../config/layout';
+import { useIsInert } from '../../context/InertContext';
 import { useAppTheme } from '../../context/ThemeContext';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -28,6 +29,7 @@ export function TextField({
   ...inputProps
 }) {
   const { colors, fonts, dark, isLargeText } = useAppTheme();
+  const isInert = useIsInert();
   const [isFocused, setIsFocused] = useState(false);
   const { fontFamily, fontSize, lineHeight } = fonts[textVariant];
   const validBorderColor = isFocused ? colors.primary : colors.outline;
@@ -54,6 +56,8 @@ export function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
+          editable={!isInert}
+          tabIndex={isInert ? -1 : 0}
           value={value}
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}
