@@ -49,7 +49,7 @@ export function connectBrowserFeatures(services) {
     } else {
       downloadFile(uri.split('/').at(-1), content, mimeType);
     }
-    return true;
+    return 'shared';
   }
 
   return {

@@ -24,7 +24,7 @@ export async function createBackupText(services) {
   });
 }
 
-/** Writes a backup file and opens the share sheet. Resolves to false when the user cancels. */
+/** Writes a backup file and opens the share sheet. Resolves to the outcome of `shareFile`. */
 export async function shareBackup(services) {
   const { clock, files, sharing } = services;
   const now = clock.getNow();
@@ -32,15 +32,15 @@ export async function shareBackup(services) {
     `Meadowlark-backup-${getLocalDate(now)}.json`,
     await createBackupText(services),
   );
-  const isShared = await sharing.shareFile({
+  const outcome = await sharing.shareFile({
     uri,
     mimeType: 'application/json',
     title: 'Meadowlark backup',
   });
-  if (isShared) {
+  if (outcome === 'shared') {
     await savePreferences(services, { lastBackupAt: now });
   }
-  return isShared;
+  return outcome;
 }
 
 /**

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { readAllTables } from '../../src/database/backupRepository';
 import { createBackupText } from '../../src/services/backup';
-import { createTestServices } from '../createTestServices';
+import { loadPreferences } from '../../src/services/preferences';
+import { createTestServices, parseInstant } from '../createTestServices';
 import { createServicesWithRegimen } from '../doseHelpers';
 import { advanceClock, enterText, pressButton, renderApp } from '../renderApp';
 
@@ -77,6 +78,22 @@ describe('backup', () => {
     await pressButton('Back');
     expect(screen.getByText('Last backup: March 2, 2027')).toBeOnTheScreen();
   });
+
+  test.each([
+    ['Yes, I did', parseInstant('2027-03-02T09:00:01')],
+    ['Not yet', null],
+  ])(
+    'after an unknown share outcome, %j sets lastBackupAt to %s',
+    async (answer, expectedInstant) => {
+      const services = await renderApp({ route: 'SaveBackup' });
+      services.sharing.shareFile = async () => 'unknown';
+      await pressButton('Save backup file');
+      await pressButton(answer);
+      expect((await loadPreferences(services)).lastBackupAt).toBe(
+        expectedInstant,
+      );
+    },
+  );
 
   test('shows what a chosen file holds', async () => {
     await chooseFileInOnboarding();

@@ -47,7 +47,7 @@ export function createDocumentFakes() {
   };
 
   const sharing = {
-    /** Resolves to false when the user closes the share sheet without choosing a destination. */
+    /** Resolves to 'shared', 'canceled', or 'unknown' when the phone cannot tell those apart. */
     async shareFile({ uri, mimeType, title }) {
       sharedFiles.push({
         uri,
@@ -55,7 +55,7 @@ export function createDocumentFakes() {
         title,
         content: contentsByUri.get(uri),
       });
-      return true;
+      return 'shared';
     },
 
     sharedFiles,

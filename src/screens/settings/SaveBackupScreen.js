@@ -2,6 +2,7 @@ import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
+import { BackupOutcomeDialog } from '../../components/settings/BackupOutcomeDialog';
 import { useShareBackupMutation } from '../../store/backupApi';
 
 const INTRODUCTION =
@@ -13,8 +14,9 @@ const PRIVACY_WARNING = {
 };
 
 export function SaveBackupScreen() {
-  const [shareBackup, { data: isShared, isLoading, isError }] =
+  const [shareBackup, { data: outcome, isLoading, isError, reset }] =
     useShareBackupMutation();
+  const isShared = outcome === 'shared';
   const footer = (
     <>
       {isError && (
@@ -51,6 +53,7 @@ export function SaveBackupScreen() {
         title="Keep a second copy"
         message={INTRODUCTION}
       />
+      {outcome === 'unknown' && <BackupOutcomeDialog onClose={reset} />}
     </Screen>
   );
 }

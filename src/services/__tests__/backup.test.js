@@ -198,7 +198,7 @@ test('a restored database has every table and index of the schema', async () => 
 
 test('a cancelled share does not count as a backup', async () => {
   const services = await createTestServices();
-  services.sharing.shareFile = async () => false;
+  services.sharing.shareFile = async () => 'canceled';
   await shareBackup(services);
   expect((await loadPreferences(services)).lastBackupAt).toBeNull();
 });

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
 
 export const sharing = {
@@ -9,6 +10,10 @@ export const sharing = {
       subject: title,
       failOnCancel: false,
     });
-    return success;
+    if (success) {
+      return 'shared';
+    }
+    // On Android, a share target that sets no activity result also gives `success: false`.
+    return Platform.OS === 'android' ? 'unknown' : 'canceled';
   },
 };

@@ -69,6 +69,17 @@ module.exports = [
     query: { screen: 'SaveBackup' },
     prepare: pressButtons('Save backup file'),
   },
+  {
+    name: 'settings-backup-unconfirmed',
+    query: { screen: 'SaveBackup' },
+    async prepare(page) {
+      await page.evaluate(() => {
+        window.preview.services.sharing.shareFile = async () => 'unknown';
+      });
+      await clickButton(page, 'Save backup file');
+      await page.getByText('Did you save').waitFor();
+    },
+  },
   { name: 'settings-restore', query: { screen: 'RestoreBackup' } },
   {
     name: 'settings-restore-refused',

@@ -1,4 +1,5 @@
 import { printAsync, printToFileAsync } from 'expo-print';
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import { printer } from '../printer';
 import { sharing } from '../sharing';
@@ -71,12 +72,18 @@ describe('sharing', () => {
     });
   });
 
-  test.each([true, false])(
-    'resolves to the success value %s',
-    async success => {
+  test.each([
+    ['ios', true, 'shared'],
+    ['ios', false, 'canceled'],
+    ['android', true, 'shared'],
+    ['android', false, 'unknown'],
+  ])(
+    'on %s, success=%s resolves to %s',
+    async (platform, success, expectedOutcome) => {
+      jest.replaceProperty(Platform, 'OS', platform);
       Share.open.mockResolvedValueOnce({ success });
 
-      expect(await sharing.shareFile(file)).toBe(success);
+      expect(await sharing.shareFile(file)).toBe(expectedOutcome);
     },
   );
 });
