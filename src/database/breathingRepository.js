@@ -1,6 +1,6 @@
-import { defineTable } from './defineTable';
+import { defineSampleTable } from './defineSampleTable';
 
-const sessionTable = defineTable('breathingSessions', {
+const sessionTable = defineSampleTable('breathingSessions', {
   booleanColumns: ['completed', 'isRescue'],
 });
 

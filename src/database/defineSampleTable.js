@@ -21,6 +21,10 @@ export function defineSampleTable(tableName, options) {
       writeRecord(database, record[keyColumn], transaction =>
         table.upsertRecord(transaction, record),
       ),
+    updateRecord: (database, key, changes) =>
+      writeRecord(database, key, transaction =>
+        table.updateRecord(transaction, key, changes),
+      ),
     deleteRecord: (database, key) =>
       writeRecord(database, key, transaction =>
         table.deleteRecord(transaction, key),

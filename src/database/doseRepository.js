@@ -1,6 +1,6 @@
-import { defineTable } from './defineTable';
+import { defineSampleTable } from './defineSampleTable';
 
-const doseTable = defineTable('doseEvents', {
+const doseTable = defineSampleTable('doseEvents', {
   booleanColumns: ['isInTimeZoneGap'],
 });
 

@@ -26,12 +26,9 @@ export const {
 /** Also deletes the medication's doses and uses. */
 export function deleteMedication(database, id) {
   return database.runTransaction(async transaction => {
-    await invalidateCheckpoints(
-      transaction,
-      'medicationUses',
-      'medicationId',
-      id,
-    );
+    for (const tableName of ['doseEvents', 'medicationUses']) {
+      await invalidateCheckpoints(transaction, tableName, 'medicationId', id);
+    }
     await medicationTable.deleteRecord(transaction, id);
   });
 }

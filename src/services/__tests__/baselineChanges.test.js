@@ -3,6 +3,8 @@ import {
   insertReadings,
 } from '../../../dev/sampleData/bulkInserts';
 import { createTestServices } from '../../../test/createTestServices';
+import { takeDoses } from '../../../test/doseHelpers';
+import { buildBreathingSession } from '../../../test/factories/breathingSessions';
 import { addDailyCheckIns } from '../../../test/factories/checkIns';
 import {
   addTestMedication,
@@ -10,12 +12,17 @@ import {
 } from '../../../test/factories/medications';
 import { createReading } from '../../../test/factories/trackers';
 import { getBaselineCheckpoint } from '../../database/baselineRepository';
+import {
+  deleteBreathingSession,
+  saveBreathingSession,
+} from '../../database/breathingRepository';
 import { replaceCheckIns } from '../../database/checkInRepository';
 import { deleteMedication } from '../../database/medicationRepository';
 import { deleteUse, getUse } from '../../database/medicationUseRepository';
 import { deleteReading, saveReading } from '../../database/readingRepository';
 import { getInstant, getTrailingRange, listDates } from '../../domain/dates';
 import { listBaselineChanges, syncBaselineChanges } from '../baselineChanges';
+import { recordDoses } from '../intakes';
 
 const TODAY = '2027-03-02';
 const LASTING_CHANGE = [...Array(14).fill(3), ...Array(200).fill(6)];
@@ -188,8 +195,19 @@ describe('an edit before the checkpoint', () => {
   });
 });
 
-describe('deleting a use before the checkpoint', () => {
+describe('checkpoint invalidation', () => {
   const laterDate = '2027-04-01';
+
+  async function expectCheckpointDeletedBy(changeRecords) {
+    await syncBaselineChanges(services, laterDate);
+    expect(
+      await getBaselineCheckpoint(services.database, laterDate),
+    ).not.toBeNull();
+    await changeRecords();
+    expect(
+      await getBaselineCheckpoint(services.database, laterDate),
+    ).toBeNull();
+  }
 
   test.each([
     ['by itself', use => deleteUse(services.database, use.id)],
@@ -197,15 +215,35 @@ describe('deleting a use before the checkpoint', () => {
       'with its medication',
       use => deleteMedication(services.database, use.medicationId),
     ],
-  ])('%s deletes the checkpoint', async (_, deleteRecord) => {
+  ])('follows deleting an earlier use %s', async (_, deleteRecord) => {
     await addTwoUsesToday({ isRescue: true });
-    await syncBaselineChanges(services, laterDate);
-    expect(
-      await getBaselineCheckpoint(services.database, laterDate),
-    ).not.toBeNull();
-    await deleteRecord(await getUse(services.database, '07:00'));
-    expect(
-      await getBaselineCheckpoint(services.database, laterDate),
-    ).toBeNull();
+    const use = await getUse(services.database, '07:00');
+    await expectCheckpointDeletedBy(() => deleteRecord(use));
+  });
+
+  test('follows clearing the record of an earlier dose', async () => {
+    await addTestMedication(services, { times: ['10:00'] });
+    const doseIds = await takeDoses(services, '10:00');
+    await expectCheckpointDeletedBy(() =>
+      recordDoses(services, { doseIds, status: 'due', isCorrection: true }),
+    );
+  });
+
+  test('follows deleting an earlier dose with its medication', async () => {
+    const medicationId = await addTestMedication(services, {
+      times: ['10:00'],
+    });
+    await takeDoses(services, '10:00');
+    await expectCheckpointDeletedBy(() =>
+      deleteMedication(services.database, medicationId),
+    );
+  });
+
+  test('follows deleting an earlier breathing session', async () => {
+    const session = buildBreathingSession(`${TODAY}T08:00`);
+    await saveBreathingSession(services.database, session);
+    await expectCheckpointDeletedBy(() =>
+      deleteBreathingSession(services.database, session.id),
+    );
   });
 });
