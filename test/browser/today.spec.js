@@ -2,6 +2,14 @@ const { expect, test } = require('@playwright/test');
 const { getPreviewUrl } = require('../../scripts/lib/devServer');
 const { clickButton, openPreview, waitUntilSettled } = require('./preview');
 
+test("the preview's fontScale parameter scales text", async ({ page }) => {
+  await openPreview(page, { screen: 'Today', fontScale: 2 });
+  await expect(page.getByText('Short of breath?')).toHaveCSS(
+    'font-size',
+    '44px',
+  );
+});
+
 for (const fontScale of [1, 1.3, 2, 3.571]) {
   test(`"Short of breath?" is on the first screenful of a small phone at fontScale ${fontScale}`, async ({
     page,
@@ -30,7 +38,9 @@ test('keyboard focus skips Today while another screen covers it', async ({
   await clickButton(page, 'Settings');
   await waitUntilSettled(page);
   await page.keyboard.press('Tab');
-  await expect(page.getByRole('button', { name: 'Back' })).toBeFocused();
+  await expect(
+    page.getByRole('button', { name: 'Back', exact: true }),
+  ).toBeFocused();
 });
 
 test('the wide preview applies its clock control to the framed app', async ({
