@@ -22,6 +22,18 @@ for (const fontScale of [1, 1.3, 2, 3.571]) {
   });
 }
 
+test('Taken and Skip are equally tall at the largest text size', async ({
+  page,
+}) => {
+  await openPreview(page, { screen: 'Today', fontScale: 3.571 });
+  const getButtonHeight = name =>
+    page
+      .getByRole('button', { name })
+      .first()
+      .evaluate(button => button.offsetHeight);
+  expect(await getButtonHeight(/^Taken/)).toBe(await getButtonHeight(/^Skip/));
+});
+
 test('content keeps a readable width on a tablet', async ({ page }) => {
   await page.setViewportSize({ width: 1024, height: 1366 });
   await openPreview(page, { screen: 'Today', frame: 'off' });

@@ -5,6 +5,8 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+const OUTLINE_WIDTH = 2;
+
 function getButtonColors(variant, { colors, tones }) {
   return {
     primary: { content: colors.onPrimary, container: colors.primary },
@@ -76,6 +78,9 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,
   },
-  outline: { borderWidth: 2 },
+  outline: {
+    borderWidth: OUTLINE_WIDTH,
+    paddingVertical: SPACING.sm - OUTLINE_WIDTH,
+  },
   label: { flexShrink: 1 },
 });
