@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useSnackbar } from '../context/SnackbarContext';
 import { createSessionRecord } from '../domain/breathingSession';
@@ -23,27 +23,34 @@ export function useBreathingSession(plan) {
     useSaveBreathingSessionMutation(ERROR_ONLY);
   const [id] = useState(() => ids.createId());
   const [startedAt] = useState(() => clock.getNow());
+  const isClosingRef = useRef(false);
 
   const saveProgress = useCallback(
-    elapsedMs =>
-      saveSession(createSessionRecord({ id, startedAt, plan, elapsedMs })),
-    [id, plan, saveSession, startedAt],
+    async elapsedMs => {
+      const { error } = await saveSession(
+        createSessionRecord({ id, startedAt, plan, elapsedMs }),
+      );
+      // A failure is not reported on a pause, where the message would cover Get Help.
+      if (error && isClosingRef.current) {
+        showSnackbar({ message: SESSION_NOT_SAVED_MESSAGE });
+      }
+    },
+    [id, plan, saveSession, showSnackbar, startedAt],
   );
   const timer = useSessionTimer(plan, saveProgress);
   const { status, elapsedMs } = timer;
   useKeepAwake(status === 'running');
 
-  // A failure is not reported on a pause, where the message would cover Get Help.
+  // A running session is saved when its timer unmounts.
   useEffect(
     () =>
       navigation.addListener('beforeRemove', () => {
-        if (status !== 'ended') {
-          saveProgress(elapsedMs)
-            .unwrap()
-            .catch(() => showSnackbar({ message: SESSION_NOT_SAVED_MESSAGE }));
+        isClosingRef.current = true;
+        if (status === 'paused' && hasSaveFailed) {
+          saveProgress(elapsedMs);
         }
       }),
-    [elapsedMs, navigation, saveProgress, showSnackbar, status],
+    [elapsedMs, hasSaveFailed, navigation, saveProgress, status],
   );
 
   return { ...timer, hasSaveFailed, retrySave: () => saveProgress(elapsedMs) };
