@@ -1,5 +1,6 @@
 import { US_EMERGENCY_NUMBER } from '../domain/phoneNumbers';
 import { useGetActionPlanQuery } from '../store/actionPlanApi';
+import { DATA_ONLY } from '../store/hookOptions';
 
 const FALLBACK = {
   phoneNumber: US_EMERGENCY_NUMBER,
@@ -12,7 +13,8 @@ const FALLBACK = {
  * never waits for the database: without a readable stored number it returns the US number.
  */
 export function useEmergencyNumber() {
-  const phoneNumber = useGetActionPlanQuery().data?.emergencyNumber;
+  const phoneNumber = useGetActionPlanQuery(undefined, DATA_ONLY).data
+    ?.emergencyNumber;
   return phoneNumber
     ? {
         phoneNumber,

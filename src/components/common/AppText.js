@@ -1,4 +1,4 @@
-import { Children } from 'react';
+import { Children, memo } from 'react';
 // eslint-disable-next-line no-restricted-imports -- This is the one wrapper of Text.
 import { Text } from 'react-native';
 import { fitLongestWord } from '../../config/typography';
@@ -11,7 +11,7 @@ function getPlainText(children) {
 }
 
 /** All text in the app. `variant` names a style in config/typography, which is already scaled. */
-export function AppText({
+export const AppText = memo(function AppTextView({
   variant = 'body',
   color,
   align,
@@ -38,4 +38,4 @@ export function AppText({
       {children}
     </Text>
   );
-}
+});

@@ -1,13 +1,14 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppTheme } from '../../context/ThemeContext';
 
-export function Divider({ style }) {
+export const Divider = memo(function DividerView({ style }) {
   const { colors } = useAppTheme();
   return (
     <View
       style={[styles.divider, { backgroundColor: colors.divider }, style]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ divider: { height: 1 } });

@@ -54,23 +54,25 @@ export function Screen({
         <ContentColumn>
           <ScreenHeader title={isLargeText ? null : title} {...headerProps} />
         </ContentColumn>
-        <ScrollView
-          key={scrollKey}
-          ref={scrollViewRef}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.scrollContent}
-        >
-          <ContentColumn style={styles.content}>
-            {isLargeText && Boolean(title) && (
-              <AppText variant="secondaryStrong" isHeading>
-                {title}
-              </AppText>
-            )}
-            {hasFooterAt('start') && footer}
-            {isContentMounted && children}
-            {hasFooterAt('end') && footer}
-          </ContentColumn>
-        </ScrollView>
+        {isContentMounted && (
+          <ScrollView
+            key={scrollKey}
+            ref={scrollViewRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.scrollContent}
+          >
+            <ContentColumn style={styles.content}>
+              {isLargeText && Boolean(title) && (
+                <AppText variant="secondaryStrong" isHeading>
+                  {title}
+                </AppText>
+              )}
+              {hasFooterAt('start') && footer}
+              {children}
+              {hasFooterAt('end') && footer}
+            </ContentColumn>
+          </ScrollView>
+        )}
         {hasFooterAt('pinned') && (
           <>
             {!background && <Divider />}

@@ -11,12 +11,13 @@ import { EMERGENCY_GUIDE } from '../../content/emergency';
 import { useAppTheme } from '../../context/ThemeContext';
 import { useEmergencyNumber } from '../../hooks/useEmergencyNumber';
 import { useGetActionPlanQuery } from '../../store/actionPlanApi';
+import { DATA_ONLY } from '../../store/hookOptions';
 import { formatZoneSteps } from '../../utils/formatActionPlan';
 
 /** The emergency call and signs render at once. Everything that needs the database follows them. */
 export function GetHelpScreen() {
   const { colors } = useAppTheme();
-  const { data: plan } = useGetActionPlanQuery();
+  const { data: plan } = useGetActionPlanQuery(undefined, DATA_ONLY);
   const { numberText } = useEmergencyNumber();
   const { title, signs } = EMERGENCY_GUIDE;
   const message = `Call ${numberText} now if you have any of the signs below.`;
