@@ -13,8 +13,8 @@ const FALLBACK = {
  * never waits for the database: without a readable stored number it returns the US number.
  */
 export function useEmergencyNumber() {
-  const phoneNumber = useGetActionPlanQuery(undefined, DATA_ONLY).data
-    ?.emergencyNumber;
+  const { data: plan } = useGetActionPlanQuery(undefined, DATA_ONLY);
+  const phoneNumber = plan?.emergencyNumber;
   return phoneNumber
     ? {
         phoneNumber,
