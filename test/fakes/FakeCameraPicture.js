@@ -42,7 +42,7 @@ const BARS_PATH =
   'M118 84h2v62h-2zm4 0h2v62h-2zm6 0h4v54h-4zm6 0h2v54h-2zm6 0h6v54h-6zm8 0h2v54h-2zm6 0h4v54h-4zm8 0h2v54h-2zm4 0h4v54h-4zm6 0h2v62h-2zm4 0h2v62h-2zm4 0h6v54h-6zm10 0h2v54h-2zm4 0h4v54h-4zm8 0h2v54h-2zm6 0h6v54h-6zm8 0h2v54h-2zm4 0h2v54h-2zm6 0h2v62h-2zm4 0h2v62h-2z';
 
 /** A drawn package on a counter. A tap scans its code, and a button shows the next sample. */
-export function FakeCameraPicture({ isTorchOn, onCodeScanned }) {
+export function FakeCameraPicture({ isActive, isTorchOn, onCodeScanned }) {
   const [sampleIndex, setSampleIndex] = useState(0);
   const { name, type, value, color } = SAMPLES[sampleIndex];
   return (
@@ -104,6 +104,7 @@ export function FakeCameraPicture({ isTorchOn, onCodeScanned }) {
       </View>
       <Pressable
         role="button"
+        disabled={!isActive}
         style={[StyleSheet.absoluteFill, styles.aboveGuide]}
         onPress={() => onCodeScanned({ type, value })}
       >
