@@ -9,7 +9,7 @@ import { quitApi } from './quitApi';
 import { readingApi } from './readingApi';
 import { sputumApi } from './sputumApi';
 
-/** Lists `[endpoint, argument]` for the queries with which Today's cards mount. */
+/** Lists `[endpoint, argument]` for Today's database queries that depend on no other result. */
 function listTodayQueries(today) {
   const todayRange = getTrailingRange(today, 1);
   return [

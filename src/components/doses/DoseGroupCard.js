@@ -5,6 +5,7 @@ import { SPACING } from '../../config/layout';
 import { getLocalDate } from '../../domain/dates';
 import {
   getDoseStatus,
+  groupDosesByStatus,
   isDoseOpen,
   isDoseRecorded,
 } from '../../domain/doseStatus';
@@ -27,18 +28,19 @@ const STATUS_PHRASES = {
 };
 
 function GroupHeader({ doses, timeText, now, isExpanded, onToggle }) {
-  const statusCounts = Object.keys(STATUS_PHRASES)
-    .map(status => ({
-      status,
-      count: doses.filter(dose => getDoseStatus(dose, now) === status).length,
-    }))
-    .filter(({ count }) => count > 0);
+  const dosesByStatus = groupDosesByStatus(doses, now);
+  const statuses = Object.keys(STATUS_PHRASES).filter(status =>
+    dosesByStatus.has(status),
+  );
   return (
     <ListRow
-      {...DOSE_STATUS_MARKS[statusCounts[0].status]}
+      {...DOSE_STATUS_MARKS[statuses[0]]}
       title={timeText}
-      subtitle={statusCounts
-        .map(({ status, count }) => `${count} ${STATUS_PHRASES[status]}`)
+      subtitle={statuses
+        .map(
+          status =>
+            `${dosesByStatus.get(status).length} ${STATUS_PHRASES[status]}`,
+        )
         .join(', ')}
       trailing={
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={26} />
