@@ -8,6 +8,9 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: false, inlineRequires: true },
 });
 
+// Babel plugins read BABEL_ENV, which Metro's cache key leaves out.
+config.cacheVersion = `${config.cacheVersion}-${process.env.BABEL_ENV}`;
+
 // Without 'module', @hookform/resolvers adds CommonJS copies of react-hook-form and valibot.
 config.resolver.resolverMainFields = [
   'react-native',

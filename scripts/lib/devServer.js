@@ -17,7 +17,13 @@ function spawnDevServer(port, stdio) {
     [require.resolve('expo/bin/cli'), 'start', '--dev-client', '--port', port],
     {
       cwd: path.join(__dirname, '../..'),
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      env: {
+        ...process.env,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        // Development bundles override this. Without it, production bundles keep worklet debugging.
+        BABEL_ENV: 'production',
+      },
       stdio,
     },
   );
