@@ -34,6 +34,22 @@ test('Taken and Skip are equally tall at the largest text size', async ({
   expect(await getButtonHeight(/^Taken/)).toBe(await getButtonHeight(/^Skip/));
 });
 
+test('recording a dose does not move the next dose of its group', async ({
+  page,
+}) => {
+  await openPreview(page, {
+    screen: 'Today',
+    scenario: 'one-month',
+    closedDays: 1,
+  });
+  const nextDose = page.getByRole('button', { name: /^Taken, Furosemide/ });
+  await nextDose.scrollIntoViewIfNeeded();
+  const initialBox = await nextDose.boundingBox();
+  await clickButton(page, /^Taken, Aspirin/);
+  await page.getByRole('button', { name: /^Undo, Aspirin/ }).waitFor();
+  expect(await nextDose.boundingBox()).toEqual(initialBox);
+});
+
 test('content keeps a readable width on a tablet', async ({ page }) => {
   await page.setViewportSize({ width: 1024, height: 1366 });
   await openPreview(page, { screen: 'Today', frame: 'off' });

@@ -14,6 +14,7 @@ import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { ListRow } from '../common/ListRow';
 import { MedicationBadge } from '../medications/MedicationBadge';
+import { DoseRecordBar } from './DoseRecordBar';
 import { DoseStatusLabel } from './DoseStatusLabel';
 import { LastTakenText } from './LastTakenText';
 
@@ -28,12 +29,8 @@ export const DoseItem = memo(function DoseItemView({
 }) {
   const { clock } = useServices();
   const status = getDoseStatus(dose, now);
-  const isRecorded = isDoseRecorded(dose);
-  const details = [
-    dose.doseText,
-    isAlone && isRecorded && timeText,
-    formatCourseDay(medication, dose.localDate),
-  ];
+  const details = [dose.doseText, formatCourseDay(medication, dose.localDate)];
+  const statusText = formatDoseStatus(dose, now, clock.getIs24HourClock());
   const getLabelProps = label => ({
     label,
     accessibilityLabel: `${label}, ${dose.medicationName}, ${timeText}`,
@@ -46,29 +43,17 @@ export const DoseItem = memo(function DoseItemView({
         title={dose.medicationName}
         subtitle={details.filter(Boolean).join(', ')}
         trailing={
-          isRecorded ? (
-            <Button
-              {...getLabelProps('Undo')}
-              variant="text"
-              onPress={() => actions.undoDose(dose)}
-              style={styles.undo}
-            />
-          ) : (
-            isAlone && (
-              <AppText variant="bodyStrong" align="right" style={styles.time}>
-                {timeText}
-              </AppText>
-            )
+          isAlone && (
+            <AppText variant="bodyStrong" align="right" style={styles.time}>
+              {timeText}
+            </AppText>
           )
         }
-        trailingWidthEm={isRecorded || isAlone ? 5 : 0}
+        trailingWidthEm={isAlone ? 5 : 0}
         style={styles.summary}
       >
-        {status !== 'upcoming' && (isAlone || status !== 'due') && (
-          <DoseStatusLabel
-            status={status}
-            text={formatDoseStatus(dose, now, clock.getIs24HourClock())}
-          />
+        {(status === 'missed' || (isAlone && status === 'due')) && (
+          <DoseStatusLabel status={status} text={statusText} />
         )}
       </ListRow>
       {isDoseOpen(dose, now) && (
@@ -85,6 +70,15 @@ export const DoseItem = memo(function DoseItemView({
             onPress={() => actions.markDoses([dose], 'skipped')}
           />
         </ButtonRow>
+      )}
+      {isDoseRecorded(dose) && (
+        <DoseRecordBar status={status} text={statusText}>
+          <Button
+            {...getLabelProps('Undo')}
+            variant="text"
+            onPress={() => actions.undoDose(dose)}
+          />
+        </DoseRecordBar>
       )}
       {status === 'missed' && dose.isInTimeZoneGap && (
         <LastTakenText medicationId={dose.medicationId} />
@@ -104,5 +98,4 @@ const styles = StyleSheet.create({
   item: { gap: SPACING.md, padding: SPACING.lg },
   summary: { padding: 0 },
   time: { flexShrink: 1 },
-  undo: { paddingHorizontal: SPACING.sm, marginRight: -SPACING.xs },
 });

@@ -26,6 +26,11 @@ export function DoseStatusLabel({ status, text }) {
 }
 
 const styles = StyleSheet.create({
-  label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  text: { flex: 1 },
+  label: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
+  text: { flexShrink: 1 },
 });

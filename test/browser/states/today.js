@@ -39,6 +39,11 @@ module.exports = [
     prepare: page => clickButton(page, 'All taken, 8:00 AM'),
   },
   {
+    name: 'today-skipped',
+    query: TODAY,
+    prepare: page => clickButton(page, 'Skip, Roflumilast, 12:30 PM'),
+  },
+  {
     name: 'today-missed',
     query: { ...TODAY, notifications: 'denied' },
     async prepare(page) {
