@@ -3,7 +3,10 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
+import {
+  CardStyleInterpolators,
+  createStackNavigator,
+} from '@react-navigation/stack';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { InertProvider } from '../context/InertContext';
@@ -24,6 +27,18 @@ const SCREENS_BY_MODE = {
   main: { Tabs: TabNavigator, ...MAIN_SCREENS },
   onboarding: ONBOARDING_SCREENS,
   recovery: RESCUE_SCREENS,
+};
+
+const INSTANT_TRANSITION = { animation: 'timing', config: { duration: 0 } };
+
+// `animation: 'none'` would also turn off the iOS back swipe, and add work to a tap's first frame.
+const REDUCED_MOTION_OPTIONS = {
+  animation: 'slide_from_right',
+  transitionSpec: { open: INSTANT_TRANSITION, close: INSTANT_TRANSITION },
+  cardStyleInterpolator: CardStyleInterpolators.forNoAnimation,
+  cardOverlayEnabled: false,
+  // No animation hides the time that attaching a covered screen takes.
+  detachPreviousScreen: false,
 };
 
 function getStackRoute({ name, params }) {
@@ -51,8 +66,6 @@ export function RootNavigator({
   const showSnackbar = useSnackbar();
   const stackDepthRef = useRef(1);
   const [isReady, setIsReady] = useState(false);
-  // Without an animation, the stack discards a detached screen's layout, which slows going back.
-  const areCoveredScreensAttached = isReducedMotion;
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -88,9 +101,7 @@ export function RootNavigator({
   // A hardware keyboard can reach the controls of any attached screen.
   function renderScreenLayout({ children }) {
     return (
-      <InertProvider isEnabled={areCoveredScreensAttached}>
-        {children}
-      </InertProvider>
+      <InertProvider isEnabled={isReducedMotion}>{children}</InertProvider>
     );
   }
 
@@ -110,8 +121,7 @@ export function RootNavigator({
         screenOptions={{
           headerShown: false,
           cardStyle: styles.card,
-          animation: isReducedMotion ? 'none' : undefined,
-          detachPreviousScreen: !areCoveredScreensAttached,
+          ...(isReducedMotion && REDUCED_MOTION_OPTIONS),
         }}
         screenLayout={renderScreenLayout}
       >

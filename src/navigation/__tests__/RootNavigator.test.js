@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { PanGestureHandler } from 'react-native-gesture-handler';
 import { pressButton, renderApp } from '../../../test/renderApp';
 
 function getControl(label) {
@@ -6,6 +7,13 @@ function getControl(label) {
 }
 
 describe('under reduced motion', () => {
+  test('keeps the iOS back swipe enabled', async () => {
+    await renderApp();
+    await pressButton('Settings');
+    const swipeHandler = screen.UNSAFE_getAllByType(PanGestureHandler).at(-1);
+    expect(swipeHandler.props.enabled).toBe(true);
+  });
+
   test('disables the buttons of a covered screen', async () => {
     await renderApp();
     await pressButton('Settings');
