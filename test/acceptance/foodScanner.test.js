@@ -194,3 +194,23 @@ describe('camera', () => {
     },
   );
 });
+
+describe('with a full disk', () => {
+  beforeEach(async () => {
+    const services = await renderScanner();
+    services.databaseFile.setIsDiskFull(true);
+    await scanCode(services, 'upc-a', SOUP_CODE);
+  });
+
+  test('shows the nutrients of a scanned product', () => {
+    expect(screen.getAllByText('Sodium')[0]).toBeOnTheScreen();
+  });
+
+  test('says that the product was not saved', () => {
+    expect(screen.getByText(/This food was not saved/)).toBeOnTheScreen();
+  });
+
+  test('has no Delete button for the unsaved product', () => {
+    expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+  });
+});

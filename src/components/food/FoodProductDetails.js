@@ -25,9 +25,9 @@ const NAME_ONLY_MESSAGES = {
     'This food has not been looked up yet. The app tries again each time you open it online.',
 };
 
-function ProductHeading({ product }) {
+function ProductHeading({ product, isSaved }) {
   const { isLargeText } = useAppTheme();
-  const savedDate = formatDate(getLocalDate(product.fetchedAt), useToday());
+  const today = useToday();
   return (
     <View>
       <AppText variant="heading" isHeading>
@@ -37,7 +37,9 @@ function ProductHeading({ product }) {
         <View style={styles.detailsText}>
           {Boolean(product.brand) && <AppText>{product.brand}</AppText>}
           <AppText variant="secondary">{`Barcode ${product.barcode}`}</AppText>
-          <AppText variant="secondary">{`Saved ${savedDate}`}</AppText>
+          {isSaved && (
+            <AppText variant="secondary">{`Saved ${formatDate(getLocalDate(product.fetchedAt), today)}`}</AppText>
+          )}
         </View>
         {!isLargeText && <Mascot pose="read" size={80} />}
       </View>
@@ -67,8 +69,7 @@ function ProductLinks({ barcode }) {
   );
 }
 
-/** A saved product: its nutrients and credit, or the reason why it has only a name. */
-export function FoodProductDetails({ product, onRetry }) {
+function SavedProductButtons({ product }) {
   const navigation = useNavigation();
   const deleteProduct = useDeleteFoodProduct();
   const { barcode, name, lookupStatus } = product;
@@ -80,8 +81,38 @@ export function FoodProductDetails({ product, onRetry }) {
   }
 
   return (
+    <ButtonRow>
+      <Button
+        label="Edit name"
+        icon="pencil"
+        variant="tonal"
+        onPress={() =>
+          navigation.navigate('FoodNameForm', { barcode, name, lookupStatus })
+        }
+      />
+      <Button
+        label="Delete"
+        icon="trash-can-outline"
+        variant="dangerTonal"
+        onPress={handleDelete}
+      />
+    </ButtonRow>
+  );
+}
+
+/** A product's nutrients and credit, or the reason why it has only a name. */
+export function FoodProductDetails({ product, isSaved, onRetry }) {
+  const { barcode, lookupStatus } = product;
+  return (
     <>
-      <ProductHeading product={product} />
+      <ProductHeading product={product} isSaved={isSaved} />
+      {!isSaved && (
+        <Notice
+          tone="amber"
+          isAlert
+          message="This food was not saved. Your phone may be low on storage."
+        />
+      )}
       {listNutrientSections(product).map(section => (
         <NutrientCard key={section.title} {...section} />
       ))}
@@ -102,22 +133,7 @@ export function FoodProductDetails({ product, onRetry }) {
           )}
         </Notice>
       )}
-      <ButtonRow>
-        <Button
-          label="Edit name"
-          icon="pencil"
-          variant="tonal"
-          onPress={() =>
-            navigation.navigate('FoodNameForm', { barcode, name, lookupStatus })
-          }
-        />
-        <Button
-          label="Delete"
-          icon="trash-can-outline"
-          variant="dangerTonal"
-          onPress={handleDelete}
-        />
-      </ButtonRow>
+      {isSaved && <SavedProductButtons product={product} />}
     </>
   );
 }

@@ -12,7 +12,6 @@ import { MascotWithSign } from '../../components/illustrations/MascotWithSign';
 import { LOOKUP_PROBLEMS } from '../../content/food';
 import { useSnackbar } from '../../context/SnackbarContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { SAVE_FAILURE_MESSAGE } from '../../hooks/useRecordAction';
 import {
   useGetFoodProductQuery,
   useLookUpFoodProductQuery,
@@ -37,27 +36,32 @@ function FoodLookup({ barcode, navigation }) {
   const lookupQuery = useLookUpFoodProductQuery(barcode, {
     refetchOnMountOrArgChange: true,
   });
-  const product = productQuery.currentData;
+  const { status, unsavedProduct } = lookupQuery.currentData ?? {};
+  const product = unsavedProduct ?? productQuery.currentData;
   const isSettled = !lookupQuery.isFetching && !productQuery.isFetching;
-  const problem = isSettled ? LOOKUP_PROBLEMS[lookupQuery.currentData] : null;
+  const problem = isSettled ? LOOKUP_PROBLEMS[status] : null;
   useAnnouncement(product ? formatFoodName(product) : problem?.title);
 
   // Offline, a retry fails at once and the screen does not change, so a message confirms the tap.
   async function handleRetry() {
-    const { data: status } = await lookupQuery.refetch();
-    if (status === 'offline' || status === 'failed') {
+    const { data: result } = await lookupQuery.refetch();
+    if (['offline', 'failed'].includes(result?.status)) {
       showSnackbar({ message: 'That did not work. Please try again later.' });
     }
   }
 
   function renderContent() {
     if (product) {
-      return <FoodProductDetails product={product} onRetry={handleRetry} />;
+      return (
+        <FoodProductDetails
+          product={product}
+          isSaved={!unsavedProduct}
+          onRetry={handleRetry}
+        />
+      );
     }
     if (lookupQuery.isError || productQuery.isError) {
-      return (
-        <ErrorState message={SAVE_FAILURE_MESSAGE} onRetry={handleRetry} />
-      );
+      return <ErrorState onRetry={handleRetry} />;
     }
     if (!problem) {
       return (
@@ -67,7 +71,7 @@ function FoodLookup({ barcode, navigation }) {
         </>
       );
     }
-    const isNotFound = lookupQuery.currentData === 'notFound';
+    const isNotFound = status === 'notFound';
     return (
       <EmptyState
         picture={<MascotWithSign icon={problem.icon} />}

@@ -52,7 +52,9 @@ test.each([
   'caches nothing in provider mode %s, and returns %s',
   async (mode, expectedStatus) => {
     setProviderMode(services, mode);
-    expect(await lookUpFoodProduct(services, BARCODE)).toBe(expectedStatus);
+    expect(await lookUpFoodProduct(services, BARCODE)).toEqual({
+      status: expectedStatus,
+    });
     expect(await getFoodProduct(services.database, BARCODE)).toBeNull();
   },
 );
@@ -62,12 +64,14 @@ test('returns failed within 10 seconds when the provider does not respond', asyn
   const onSettled = jest.fn();
   lookUpFoodProduct(services, BARCODE).then(onSettled);
   await jest.advanceTimersByTimeAsync(10000);
-  expect(onSettled).toHaveBeenCalledWith('failed');
+  expect(onSettled).toHaveBeenCalledWith({ status: 'failed' });
 });
 
 test('sends no request while offline', async () => {
   await services.network.setIsOnline(false);
-  expect(await lookUpFoodProduct(services, BARCODE)).toBe('offline');
+  expect(await lookUpFoodProduct(services, BARCODE)).toEqual({
+    status: 'offline',
+  });
   expect(providers.requests).toEqual([]);
 });
 
@@ -96,6 +100,6 @@ test.each([
   await services.database.deleteFile();
   await createProfile();
   releaseResponse();
-  expect(await lookupPromise).toBe('found');
+  expect(await lookupPromise).toEqual({ status: 'found' });
   expect(await getFoodProduct(services.database, BARCODE)).toBeNull();
 });

@@ -111,7 +111,7 @@ module.exports = [
   defineState(
     'food-product-disk-full',
     createProductQuery(SOUP_BARCODE, { storage: 'full' }),
-    'Nothing was saved',
+    'This food was not saved',
   ),
   defineState(
     'food-product-name-form',
