@@ -37,7 +37,7 @@ const REDUCED_MOTION_OPTIONS = {
   transitionSpec: { open: INSTANT_TRANSITION, close: INSTANT_TRANSITION },
   cardStyleInterpolator: CardStyleInterpolators.forNoAnimation,
   cardOverlayEnabled: false,
-  // No animation hides the time that attaching a covered screen takes.
+  // Attaching a covered screen again would delay going back.
   detachPreviousScreen: false,
 };
 
