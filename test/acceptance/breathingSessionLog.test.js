@@ -87,27 +87,21 @@ describe('logging', () => {
     expect(screen.queryByText(NOT_SAVED_PATTERN)).toBeNull();
   });
 
-  test("retries a paused session's failed write on Close", async () => {
-    const services = await renderPlayer('pursedLip', 2);
-    services.databaseFile.setIsDiskFull(true);
-    await advanceTimers(20000);
-    await pressButton('Pause');
-    services.databaseFile.setIsDiskFull(false);
-    await pressButton('Close');
-    expect(await listStoredSessions(services)).toMatchObject(
-      expectedSessionsAt20Seconds,
-    );
-  });
-
-  test('retries a failed write from the finish screen', async () => {
-    const services = await renderPlayer('pursedLip', 2);
-    services.databaseFile.setIsDiskFull(true);
-    await advanceTimers(20000);
-    await pressButton('Stop');
-    services.databaseFile.setIsDiskFull(false);
-    await pressButton('Save again');
-    expect(await listStoredSessions(services)).toMatchObject(
-      expectedSessionsAt20Seconds,
-    );
-  });
+  test.each([
+    ['Pause', 'Close'],
+    ['Stop', 'Save again'],
+  ])(
+    'a write that fails on %s is retried on %s',
+    async (haltLabel, retryLabel) => {
+      const services = await renderPlayer('pursedLip', 2);
+      services.databaseFile.setIsDiskFull(true);
+      await advanceTimers(20000);
+      await pressButton(haltLabel);
+      services.databaseFile.setIsDiskFull(false);
+      await pressButton(retryLabel);
+      expect(await listStoredSessions(services)).toMatchObject(
+        expectedSessionsAt20Seconds,
+      );
+    },
+  );
 });
